@@ -1,0 +1,3 @@
+import { buildStale } from './targets'
+
+await buildStale(process.argv.slice(2))
