@@ -1,0 +1,3 @@
+import type { RouteTable } from './spec'
+
+export const adminRoutes = {} as const satisfies RouteTable
