@@ -1,0 +1,35 @@
+import { addDays } from 'date-fns'
+import { CompactEncrypt, compactDecrypt } from 'jose'
+import { emailKeyOf, keyFor } from '@/database/secret'
+import { Mail, type StoredMail } from '@/models/Mail'
+
+export interface Letter {
+  to: string
+  subject: string
+  text: string
+  html: string
+  headers?: Record<string, string>
+}
+
+/** Sign-in codes go ahead of notices, and notices ahead of alerts. */
+export const PRIORITY = { code: 0, notice: 1, alert: 2 } as const
+
+export interface Posting { priority?: keyof typeof PRIORITY, expiresAt?: Date }
+
+const KEEP_TRYING_DAYS = 3
+
+const seal = (letter: Letter): Promise<string> =>
+  new CompactEncrypt(Buffer.from(JSON.stringify(letter))).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(keyFor('mail'))
+
+export const unseal = async (mail: StoredMail): Promise<Letter> =>
+  JSON.parse(Buffer.from((await compactDecrypt(mail.sealed, keyFor('mail'))).plaintext).toString())
+
+/** Queues letters durably. Inside a transaction, they go only if it commits. */
+export const queueMail = async (letters: Letter[], { priority = 'notice', expiresAt = addDays(new Date(), KEEP_TRYING_DAYS) }: Posting = {}): Promise<void> => {
+  await Mail.insertMany(await Promise.all(letters.map(async (letter) => ({
+    emailKey: emailKeyOf(letter.to),
+    sealed: await seal(letter),
+    priority: PRIORITY[priority],
+    expiresAt,
+  }))))
+}

@@ -1,0 +1,36 @@
+import { model, Schema, type Types } from 'mongoose'
+import { USER_STATUSES, type UserStatus } from '@latchkey/contract/choices'
+import { PLAIN, timeNow } from './fields'
+
+export interface StoredUser {
+  _id: Types.ObjectId
+  /** Erased when the account closes. */
+  email?: string
+  displayName?: string
+  createdAt: Date
+  status: UserStatus
+  suspensionReason?: string
+  moderator: boolean
+  pushTokens: string[]
+  pushMessages: boolean
+  emailMessages: boolean
+  demo: boolean
+  /** Raised by each write made as this user, so that the write and a closing cannot both commit. */
+  writes: number
+}
+
+const schema = new Schema<StoredUser>({
+  email: { type: String, unique: true, sparse: true },
+  displayName: String,
+  createdAt: timeNow,
+  status: { type: String, enum: USER_STATUSES, default: 'active', index: true },
+  suspensionReason: String,
+  moderator: { type: Boolean, default: false },
+  pushTokens: { type: [String], index: true },
+  pushMessages: { type: Boolean, default: true },
+  emailMessages: { type: Boolean, default: true },
+  demo: { type: Boolean, default: false },
+  writes: { type: Number, default: 0 },
+}, PLAIN)
+
+export const User = model('User', schema, 'users')

@@ -1,0 +1,4 @@
+import { Router } from 'express'
+
+/** Serves stored photos. */
+export const photoRouter = (): Router => Router()

@@ -1,0 +1,27 @@
+import { settings } from '@/config/settings'
+import { emailKeyOf } from '@/database/secret'
+import { notFound } from '@/errors'
+import { signInWords } from '@/lang/signIn'
+import { Suspension } from '@/models/Suspension'
+import { User, type StoredUser } from '@/models/User'
+import type { Caller } from './caller'
+import { startSession } from './sessions'
+import { redeemCode } from './signInCodes'
+
+/** The account for an email, made if there is none. A suspension of that email carries over to a new account. */
+export const accountFor = async (email: string): Promise<StoredUser> => {
+  const suspension = await Suspension.findById(emailKeyOf(email)).lean()
+  const standing = suspension ? { status: 'suspended', suspensionReason: suspension.reason } : { status: 'active' }
+  return User.findOneAndUpdate({ email }, { $setOnInsert: standing }, { upsert: true, returnDocument: 'after' }).lean().orFail()
+}
+
+interface Attempt { email: string, code: string, existingOnly?: boolean }
+
+export const signIn = async ({ email, code, existingOnly }: Attempt, userAgent: string): Promise<Caller> => {
+  await redeemCode(email, code)
+  const user = existingOnly ? await User.findOne({ email }).lean() : await accountFor(email)
+  if (!user || (user.demo && !settings.DEMO)) {
+    throw notFound(signInWords('noAccount'), 'no_account')
+  }
+  return startSession(user._id, userAgent)
+}
