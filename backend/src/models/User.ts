@@ -6,6 +6,8 @@ export interface StoredUser {
   _id: Types.ObjectId
   /** Erased when the account closes. */
   email?: string
+  /** The email's key, set at sign-in, which leads from a suspension or a report to whoever now has that email. Erased with it. */
+  emailKey?: string
   displayName?: string
   createdAt: Date
   status: UserStatus
@@ -21,6 +23,7 @@ export interface StoredUser {
 
 const schema = new Schema<StoredUser>({
   email: { type: String, unique: true, sparse: true },
+  emailKey: { type: String, index: true, sparse: true },
   displayName: String,
   createdAt: timeNow,
   status: { type: String, enum: USER_STATUSES, default: 'active', index: true },

@@ -10,9 +10,10 @@ import { redeemCode } from './signInCodes'
 
 /** The account for an email, made if there is none. A suspension of that email carries over to a new account. */
 export const accountFor = async (email: string): Promise<StoredUser> => {
-  const suspension = await Suspension.findById(emailKeyOf(email)).lean()
+  const emailKey = emailKeyOf(email)
+  const suspension = await Suspension.findById(emailKey).lean()
   const standing = suspension ? { status: 'suspended', suspensionReason: suspension.reason } : { status: 'active' }
-  return User.findOneAndUpdate({ email }, { $setOnInsert: standing }, { upsert: true, returnDocument: 'after' }).lean().orFail()
+  return User.findOneAndUpdate({ email }, { $set: { emailKey }, $setOnInsert: standing }, { upsert: true, returnDocument: 'after' }).lean().orFail()
 }
 
 interface Attempt { email: string, code: string, existingOnly?: boolean }

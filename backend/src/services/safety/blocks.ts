@@ -1,0 +1,64 @@
+import { Types } from 'mongoose'
+import type * as z from 'zod'
+import type { Page, PageQuery } from '@latchkey/contract/schemas/common'
+import type { blockSchema } from '@latchkey/contract/schemas/safety'
+import { olderThan, toPage } from '@/database/paging'
+import { badInput, notFound } from '@/errors'
+import { safetyWords } from '@/lang/safety'
+import { Block, type StoredBlock } from '@/models/Block'
+import { User, type StoredUser } from '@/models/User'
+import { NAMED, personView } from '@/services/accounts/userViews'
+import { holdOpen, writeAs } from '@/services/accounts/writeAs'
+
+type BlockView = z.input<typeof blockSchema>
+
+/** Which of two users has blocked the other, in one query. */
+export const blocksBetween = async (me: Types.ObjectId, them: Types.ObjectId): Promise<{ byMe: boolean, byThem: boolean }> => {
+  const blocks = await Block.find({ $or: [{ blockerId: me, blockedId: them }, { blockerId: them, blockedId: me }] }, { blockerId: 1 }).lean()
+  return { byMe: blocks.some(({ blockerId }) => blockerId.equals(me)), byThem: blocks.some(({ blockerId }) => blockerId.equals(them)) }
+}
+
+export const isBlockedEitherWay = async (me: Types.ObjectId, them: Types.ObjectId): Promise<boolean> => {
+  const { byMe, byThem } = await blocksBetween(me, them)
+  return byMe || byThem
+}
+
+/** Which of these users the blocker has blocked. */
+export const blockedAmong = async (blockerId: Types.ObjectId, userIds: Types.ObjectId[]): Promise<Set<string>> => {
+  const blocks = await Block.find({ blockerId, blockedId: { $in: userIds } }, { _id: 0, blockedId: 1 }).lean()
+  return new Set(blocks.map(({ blockedId }) => String(blockedId)))
+}
+
+/** Holds both accounts, as sending a message does, so each message falls wholly before the block or wholly after it. */
+export const blockUser = async (user: StoredUser, userId: string): Promise<void> => {
+  const blockedId = new Types.ObjectId(userId)
+  if (blockedId.equals(user._id)) {
+    throw badInput({ userId: safetyWords('blockSelf') })
+  }
+  await writeAs(user._id, async () => {
+    if (!await holdOpen(blockedId)) {
+      throw notFound(safetyWords('nobodyToBlock'))
+    }
+    await Block.updateOne({ blockerId: user._id, blockedId }, { $setOnInsert: { createdAt: new Date() } }, { upsert: true })
+  })
+}
+
+export const unblockUser = async (user: StoredUser, blockedId: string): Promise<void> => {
+  await writeAs(user._id, () => Block.deleteOne({ blockerId: user._id, blockedId }))
+}
+
+/** Blocks with their names. One whose subject has just left is as good as deleted. */
+export const blockViews = async (blocks: StoredBlock[]): Promise<BlockView[]> => {
+  const people = await User.find({ _id: { $in: blocks.map(({ blockedId }) => blockedId) }, status: { $ne: 'closed' } }, NAMED).lean()
+  const names = new Map(people.map((person) => [String(person._id), personView(person, 'landlord').displayName]))
+  return blocks.flatMap(({ blockerId, blockedId, createdAt }) => {
+    const displayName = names.get(String(blockedId))
+    return displayName ? [{ blockerId: String(blockerId), blockedId: String(blockedId), displayName, createdAt }] : []
+  })
+}
+
+export const listBlocks = async (user: StoredUser, { cursor, limit }: PageQuery): Promise<Page<BlockView>> => {
+  const rows = await Block.find({ blockerId: user._id, ...olderThan('createdAt', cursor) }).sort({ createdAt: -1, _id: -1 }).limit(limit + 1).lean()
+  const { items, nextCursor } = toPage(rows, 'createdAt', limit)
+  return { items: await blockViews(items), nextCursor }
+}
