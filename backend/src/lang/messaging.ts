@@ -1,0 +1,25 @@
+import { defineWords } from '@latchkey/contract/lang/defineWords'
+
+export const messagingWords = defineWords({
+  notAvailable: 'This home is no longer available.',
+  enquiriesPerHour: 'You have sent %{limit} enquiries in the last hour, which is our limit. Your conversations carry on as usual.',
+  enquiriesPerDay: 'You have sent %{limit} enquiries in the last day, which is our limit. Your conversations carry on as usual.',
+  enquiriesPerNetwork: 'Your network has reached the limit of %{limit} enquiries an hour.',
+  messagesPerMinute: 'You have reached the limit of %{limit} messages a minute.',
+  blockedByYou: 'You blocked this user. Unblock them to send a message.',
+  ended: 'This conversation has ended, because the other person closed their account.',
+  leftLine: 'This conversation has ended because an account was closed.',
+  notInConversation: 'This is not a message of this conversation.',
+  signedInAlready: 'This socket is already signed in.',
+  home: 'the %{kind} in %{area}',
+  bedsAndType: '%{beds}-bed %{type}',
+  aHome: 'a home',
+  enquirySubject: 'New enquiry about %{home}',
+  enquiryLine: 'A renter has sent you an enquiry about %{home}, and can now see its address.',
+  enquiryButton: 'Read the enquiry',
+  unreadSubject: 'Unread message about %{home}',
+  unreadLine: { one: 'You have a message waiting about %{home}.', other: 'You have %{count} messages waiting about %{home}.' },
+  unreadButton: 'Open the conversation',
+  whyMailed: 'We won\'t email about this conversation again until you have read it.',
+  turnOff: 'Turn off message emails',
+})
