@@ -1,0 +1,71 @@
+import type * as z from 'zod'
+import { milesBetween, withinBounds, type Point } from '@latchkey/contract/rules/geometry'
+import { matchesSearch, searchArea } from '@latchkey/contract/rules/matching'
+import { defaultRadius } from '@latchkey/contract/rules/radius'
+import type { Place } from '@latchkey/contract/schemas/places'
+import type { Pin, ReadMatchQuery, searchPageSchema, SearchQuery } from '@latchkey/contract/schemas/search'
+import type { StoredUser } from '@/models/User'
+import { isLive, loadHomes, type Home } from '@/services/listings/homes'
+import { cardView } from '@/services/privacy/views'
+import { savedAmong } from '@/services/shortlist/shortlist'
+import { refreshSearch } from '.'
+import { entryOf } from './liveHomes'
+import { alternativesTo, countMatches, pinsOf, type Criteria } from './matches'
+import { firstAfter, fromCursor, toCursor, type Position } from './order'
+import { resolveOrigin } from './origin'
+
+/** A page whose homes keep changing under it is then sent without those homes. */
+const MOST_TRIES = 3
+
+const settle = (query: ReadMatchQuery): Criteria & { place?: Place } => {
+  const { origin, place } = resolveOrigin(query)
+  return { origin, place, radius: query.radius ?? defaultRadius(origin), filters: query.filters ?? {}, within: query.within }
+}
+
+const pointOf = ({ listing }: Home): Point => ({ lat: listing.approxLat, lng: listing.approxLng })
+
+/** Whether the database still agrees that this home belongs at this position in these results. */
+const stillFits = (home: Home, position: Position, { origin, radius, filters, within }: Criteria): boolean => {
+  const { rentPcm, publishedMs } = entryOf(home.listing)
+  return isLive(home)
+    && rentPcm === position.rentPcm
+    && publishedMs === position.publishedMs
+    && matchesSearch(home.listing, searchArea(origin, radius), filters)
+    && (!within || withinBounds(pointOf(home), within))
+}
+
+/** A page of results. The index picks the homes, and each is then read from the database and checked. */
+export const findHomes = async (viewer: StoredUser | undefined, query: SearchQuery): Promise<z.input<typeof searchPageSchema>> => {
+  const { sort, cursor, limit } = query
+  const { place, ...criteria } = settle(query)
+  const after = cursor === undefined ? undefined : fromCursor(sort, cursor)
+  if (limit === 0) {
+    return { items: [], nextCursor: null, count: countMatches(criteria), place }
+  }
+  for (let tries = 1; ; tries++) {
+    const { kept, offer } = firstAfter(sort, after, limit + 1)
+    const count = countMatches(criteria, offer)
+    if (count === 0) {
+      return { items: [], nextCursor: null, count, place, alternatives: alternativesTo(criteria) }
+    }
+    const page = kept.slice(0, limit)
+    const listingIds = page.map(({ id }) => id)
+    const [homes, saved] = await Promise.all([loadHomes(listingIds), savedAmong(viewer, listingIds)])
+    const items = page.flatMap((position) => {
+      const home = homes.get(position.id)
+      return home && stillFits(home, position, criteria)
+        ? { ...cardView(home, { saved: saved.has(position.id) }), distanceMiles: Math.round(milesBetween(criteria.origin, pointOf(home)) * 100) / 100 }
+        : []
+    })
+    if (items.length === page.length || tries === MOST_TRIES) {
+      const last = page.at(-1)
+      return { items, nextCursor: last && kept.length > limit ? toCursor(sort, last) : null, count, place }
+    }
+    await refreshSearch({ listingIds })
+  }
+}
+
+export const findPins = (query: ReadMatchQuery): { items: Pin[], count: number } => {
+  const items = pinsOf(settle(query))
+  return { items, count: items.reduce((count, pin) => count + pin.count, 0) }
+}
