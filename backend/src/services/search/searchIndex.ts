@@ -4,7 +4,7 @@ import pLimit from 'p-limit'
 import { describeError, logger } from '@/logger'
 import type { StoredListing } from '@/models/Listing'
 import { Grid } from './grid'
-import { entryOf, readLiveHomes } from './liveHomes'
+import { entryOf, readHomes } from './readHomes'
 
 type Id = Types.ObjectId | string
 
@@ -41,7 +41,7 @@ export class SearchIndex {
   rebuild(): Promise<void> {
     return this.inTurn(async () => {
       const grid = new Grid()
-      await readLiveHomes({}, ({ live }) => putAll(grid, live))
+      await readHomes({ status: 'live' }, ({ live }) => putAll(grid, live))
       this.grid = grid
     })
   }
@@ -79,7 +79,7 @@ export class SearchIndex {
   private async readListings(ids: string[]): Promise<void> {
     const gone = new Set(ids)
     if (ids.length > 0) {
-      await readLiveHomes({ _id: { $in: ids } }, ({ live }) => {
+      await readHomes({ _id: { $in: ids } }, ({ live }) => {
         putAll(this.grid, live)
         live.forEach(({ _id }) => gone.delete(String(_id)))
       })
@@ -89,7 +89,7 @@ export class SearchIndex {
 
   private async readOwners(ids: string[]): Promise<void> {
     if (ids.length > 0) {
-      await readLiveHomes({ ownerId: { $in: ids } }, ({ read, live }) => {
+      await readHomes({ ownerId: { $in: ids } }, ({ read, live }) => {
         read.forEach(({ _id }) => this.grid.remove(String(_id)))
         putAll(this.grid, live)
       })

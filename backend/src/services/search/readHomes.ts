@@ -17,10 +17,10 @@ export interface Batch {
   live: StoredListing[]
 }
 
-/** Reads the listings that are stored as live, a batch at a time, with the indexed fields only. */
-export const readLiveHomes = async (filter: QueryFilter<StoredListing>, onBatch: (batch: Batch) => void): Promise<void> => {
+/** Reads listings a batch at a time, with the indexed fields only. */
+export const readHomes = async (filter: QueryFilter<StoredListing>, onBatch: (batch: Batch) => void): Promise<void> => {
   // A write that a failover undoes sends no change, so only what a majority holds may enter the index.
-  const cursor = Listing.find({ ...filter, status: 'live' }, INDEXED).readConcern('majority').lean().cursor({ batchSize: BATCH })
+  const cursor = Listing.find(filter, INDEXED).readConcern('majority').lean().cursor({ batchSize: BATCH })
   await cursor.eachAsync(async (read) => {
     onBatch({ read, live: (await withOwners(read)).filter(isLive).map((home) => home.listing) })
   }, { batchSize: BATCH })
