@@ -85,7 +85,7 @@ test.each([
   ['q=Leeds&filters={"minRent":200000,"maxRent":100000}', 'filters.minRent'],
   ['q=Leeds&filters={"minBeds":3,"maxBeds":2}', 'filters.minBeds'],
   ['q=Leeds&filters={"types":["castle"]}', 'filters.types.0'],
-  ['q=Leeds&within=1,2,3', 'within'],
+  ['q=Leeds&within=1,2,3', 'within.3'],
 ])('?%s is refused, naming %s', async (query, field) => {
   const { body } = await server.guest.get(`/listings?${query}`).expect(400)
   expect(Object.keys(body.fields)).toContain(field)
