@@ -26,6 +26,7 @@ export interface ListingText {
   landlordRegistration?: string
 }
 
+/** Shard key: hashed `_id`. */
 export interface StoredListing extends ListingText, HomeFacts {
   _id: Types.ObjectId
   ownerId: Types.ObjectId
@@ -46,6 +47,10 @@ export interface StoredListing extends ListingText, HomeFacts {
   statusBeforeHiding?: ListingStatus
   /** When it first went live. A draft has none. */
   publishedAt?: Date
+  /** When its owner last took it off the market. */
+  unlistedAt?: Date
+  /** Lets a retried save find the listing that the first try made. */
+  clientId?: string
   createdAt: Date
   updatedAt: Date
   demo: boolean
@@ -86,12 +91,15 @@ const schema = new Schema<StoredListing>({
   status: { type: String, enum: LISTING_STATUSES, required: true },
   statusBeforeHiding: { type: String, enum: LISTING_STATUSES },
   publishedAt: Date,
+  unlistedAt: Date,
+  clientId: String,
   createdAt: timeNow,
   updatedAt: timeNow,
   demo: { type: Boolean, default: false },
 }, PLAIN)
 schema.index({ ownerId: 1, createdAt: -1, _id: -1 })
-schema.index({ ownerId: 1, status: 1 })
+schema.index({ ownerId: 1, status: 1, createdAt: -1, _id: -1 })
+schema.index({ ownerId: 1, clientId: 1 }, { partialFilterExpression: { clientId: { $exists: true } } })
 schema.index({ status: 1, publishedAt: -1 })
 schema.index({ demo: 1 }, { partialFilterExpression: { demo: true } })
 

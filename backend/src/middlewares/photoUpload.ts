@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto'
+import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { promisify } from 'node:util'
+import type { Request, Response } from 'express'
+import multer, { MulterError, type StorageEngine } from 'multer'
+import { listingFaults } from '@latchkey/contract/lang/listingFaults'
+import { settings } from '@/config/settings'
+import { badInput, tooLarge } from '@/errors'
+import { listingWords } from '@/lang/listings'
+
+const MEGABYTE = 1024 * 1024
+
+/** A file with no name, which the system frees when it is closed or the process dies. */
+const openNameless = async (): Promise<FileHandle> => {
+  const name = path.join(tmpdir(), `latchkey-upload-${randomUUID()}`)
+  const file = await open(name, 'wx+', 0o600)
+  await unlink(name)
+  return file
+}
+
+const into = (file: FileHandle): StorageEngine => ({
+  _handleFile: (_request, { stream }, done) => void writeFile(file, stream).then(() => done(null, {}), done),
+  _removeFile: (_request, _upload, done) => done(null),
+})
+
+const refusalFor = (error: unknown): unknown => {
+  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    return tooLarge(listingFaults('photoTooLarge', { megabytes: settings.MAX_PHOTO_BYTES / MEGABYTE }))
+  }
+  // A full disk is our fault. Anything else is a malformed form.
+  return (error as NodeJS.ErrnoException).syscall === 'write' ? error : badInput({ photo: listingWords('noPhoto') })
+}
+
+/** Receives the `photo` field onto disk, so that waiting uploads hold no memory, and lends it to `use`. The original is never kept. */
+export const withUploadedPhoto = async <Result>(request: Request, response: Response, use: (read: () => Promise<Buffer>) => Promise<Result>): Promise<Result> => {
+  const file = await openNameless()
+  try {
+    const limits = { fileSize: settings.MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 }
+    await promisify(multer({ storage: into(file), limits }).single('photo'))(request, response).catch((error: unknown) => Promise.reject(refusalFor(error)))
+    if (!request.file) {
+      throw badInput({ photo: listingWords('noPhoto') })
+    }
+    return await use(async () => {
+      const bytes = Buffer.allocUnsafe((await file.stat()).size)
+      return bytes.subarray(0, (await file.read(bytes, 0, bytes.length, 0)).bytesRead)
+    })
+  } finally {
+    await file.close()
+  }
+}

@@ -1,0 +1,35 @@
+import { model, Schema, type Types } from 'mongoose'
+import { PLAIN, timeNow, userRef } from './fields'
+
+/** One size of a photo, as a file in the GridFS bucket `photos`. Shard key: hashed `_id`. */
+export interface StoredPhotoFile {
+  /** Its URL, which is random. */
+  _id: string
+  filename: string
+  length: number
+  chunkSize: number
+  uploadDate: Date
+  ownerId: Types.ObjectId
+  width: number
+  height: number
+  /** How many listings show it. A file that is not counted is kept until its owner goes. */
+  uses?: number
+  /** When it is deleted, if it has no uses by then. */
+  purgeAt?: Date
+}
+
+const schema = new Schema<StoredPhotoFile>({
+  _id: String,
+  filename: String,
+  length: Number,
+  chunkSize: Number,
+  uploadDate: timeNow,
+  ownerId: { ...userRef, index: true },
+  width: Number,
+  height: Number,
+  uses: Number,
+  purgeAt: Date,
+}, PLAIN)
+schema.index({ purgeAt: 1 }, { partialFilterExpression: { uses: 0 } })
+
+export const PhotoFile = model('PhotoFile', schema, 'photos.files')
