@@ -7,8 +7,10 @@ import { listingWords } from '@/lang/listings'
 import { Listing, type StoredListing } from '@/models/Listing'
 import type { StoredUser } from '@/models/User'
 import { writeAs } from '@/services/accounts/writeAs'
+import { announceHome } from '@/services/alerts/publications'
 import { recordPhotoUses } from '@/services/photos/attachments'
 import { ownerView, publicView, type ListingView } from '@/services/privacy/views'
+import { refreshSearch } from '@/services/search'
 import { composeEdit, composeNew } from './compose'
 import { requireSameDistrict } from './location'
 
@@ -16,11 +18,19 @@ import { requireSameDistrict } from './location'
 export const loadOwnListing = (owner: StoredUser, id: string): Promise<StoredListing> =>
   Listing.findOne({ _id: id, ownerId: owner._id }).lean().orFail(() => notFound())
 
+/** What follows from a save, in the same transaction. */
+const followSave = async (listing: StoredListing, before?: StoredListing): Promise<StoredListing> => {
+  await recordPhotoUses(before?.photos ?? [], listing.photos)
+  if (listing.publishedAt?.getTime() !== before?.publishedAt?.getTime()) {
+    await announceHome(listing._id)
+  }
+  return listing
+}
+
 const insert = async (owner: StoredUser, input: NewListing): Promise<StoredListing> => {
   const listing = await composeNew(owner, input)
   await Listing.create(listing)
-  await recordPhotoUses([], listing.photos)
-  return listing
+  return followSave(listing)
 }
 
 /** Replacing the whole record is safe inside a transaction: if a moderator wrote to it meanwhile, this runs again. */
@@ -28,12 +38,14 @@ const replace = async (current: StoredListing, changes: ListingChanges): Promise
   const listing = await composeEdit(current, changes)
   await requireSameDistrict(current, listing.postcode)
   await Listing.replaceOne({ _id: current._id }, listing)
-  await recordPhotoUses(current.photos, listing.photos)
-  return listing
+  return followSave(listing, current)
 }
 
-const save = (user: StoredUser, write: () => Promise<StoredListing>): Promise<ListingView> =>
-  writeAs(user._id, async (owner) => ownerView({ listing: await write(), owner }))
+const save = async (user: StoredUser, write: () => Promise<StoredListing>): Promise<ListingView> => {
+  const home = await writeAs(user._id, async (owner) => ({ listing: await write(), owner }))
+  await refreshSearch({ listingIds: [home.listing._id] })
+  return ownerView(home)
+}
 
 export const createListing = async (user: StoredUser, input: NewListing): Promise<ListingView> => {
   const limit = settings.LISTINGS_PER_DAY

@@ -10,21 +10,26 @@ import { badInput, Refusal } from '@/errors'
 import { listingWords } from '@/lang/listings'
 import { Conversation } from '@/models/Conversation'
 import type { StoredListing } from '@/models/Listing'
-import { areaNameAt, locatePostcode } from '@/services/places'
+import { areaNameAt, describePostcode, locatePostcode, type LocatedPostcode } from '@/services/places'
 
 export type Placement = Pick<StoredListing, 'postcode' | 'nation' | 'approxLat' | 'approxLng' | 'approxArea'>
 
-/** Where a postcode is, and what renters would be told of a home there or at `pin`. */
-export const locate = (text: string, pin?: Point | null): PostcodeLocation => {
+const find = (text: string): LocatedPostcode & Pick<PostcodeLocation, 'nations'> => {
   const found = locatePostcode(text)
   if (!found) {
     throw badInput({ postcode: listingWords('unknownPostcode') })
   }
   const nations = NATIONS.filter((nation) => nation === found.nation || LETTING_LAW[nation].borderAreas.includes(toArea(found.postcode) ?? ''))
-  return { ...found, nations, approxArea: areaNameAt(roundPoint(pin ?? found.point)) }
+  return { ...found, nations }
 }
 
-const pointOf = (found: PostcodeLocation, pin: Point | null | undefined, kept: Placement | undefined): Point => {
+/** Where a postcode is, and what renters would be told of a home there or at `pin`. */
+export const locate = (text: string, pin?: Point): PostcodeLocation => {
+  const found = find(text)
+  return { ...found, nearby: describePostcode(found.postcode).nearby, approxArea: areaNameAt(roundPoint(pin ?? found.point)) }
+}
+
+const pointOf = (found: LocatedPostcode, pin: Point | null | undefined, kept: Placement | undefined): Point => {
   const stored = kept && { lat: kept.approxLat, lng: kept.approxLng }
   // The stored point is not judged again, since rounding may have taken it just past the limit.
   if (stored && (!pin || (pin.lat === stored.lat && pin.lng === stored.lng))) {
@@ -42,7 +47,7 @@ export const placeListing = ({ postcode, pin, nation }: ListingChanges, current?
   if (current && (postcode ?? current.postcode) === current.postcode && !pin && (nation ?? current.nation) === current.nation) {
     return { postcode: current.postcode, nation: current.nation, approxLat: current.approxLat, approxLng: current.approxLng, approxArea: current.approxArea }
   }
-  const found = locate(postcode ?? current?.postcode ?? '')
+  const found = find(postcode ?? current?.postcode ?? '')
   if (nation && !found.nations.includes(nation)) {
     throw badInput({ nation: listingWords('wrongNation', { nation: nationLabel(found.nation) }) })
   }

@@ -25,7 +25,7 @@ export const writePhoto = async (ownerId: Types.ObjectId, { gallery, card }: Enc
 }
 
 /** The JPEG at a photo's URL, or at its card's. */
-export const readPhoto = async (url: string): Promise<Uint8Array | undefined> => (await PhotoChunk.findOne({ files_id: url, n: 0 }).lean())?.data.buffer
+export const readPhoto = async (url: string): Promise<Uint8Array | undefined> => (await PhotoChunk.findOne({ files_id: url, n: 0 }))?.data
 
 /** Deletes a batch of the files that match, and says whether there were any. Bytes go first, so a run cut short can be repeated. */
 export const deleteSomeFiles = async (filter: QueryFilter<StoredPhotoFile>): Promise<boolean> => {

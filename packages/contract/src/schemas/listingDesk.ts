@@ -3,6 +3,7 @@ import { LISTING_STATUSES, NATIONS } from '../choices'
 import { idSchema, pageQuerySchema, pointSchema, timeSchema } from './common'
 import { postcodeSchema } from './listingInput'
 import { listingSchema } from './listingViews'
+import { placeSchema } from './places'
 import { personSchema } from './users'
 
 export const ownListingsQuerySchema = pageQuerySchema.extend({ status: z.enum(LISTING_STATUSES).optional() })
@@ -23,6 +24,7 @@ export const locationSchema = z.object({
   exact: z.boolean().describe('False where only the district is known.'),
   nation: z.enum(NATIONS),
   nations: z.array(z.enum(NATIONS)).describe('Every nation that a home with this postcode could be in.'),
+  nearby: z.array(placeSchema).describe('Places that the pin could be moved to.'),
   approxArea: z.string().describe('What renters are told, for the pin if there is one.'),
 })
 export type PostcodeLocation = z.output<typeof locationSchema>
