@@ -3,13 +3,13 @@ import type { Page, PageQuery } from '@latchkey/contract/schemas/common'
 import { SIDES, type conversationSchema, type conversationSummarySchema, type Side } from '@latchkey/contract/schemas/messaging'
 import { olderThan, toPage } from '@/database/paging'
 import { notFound } from '@/errors'
-import { Block } from '@/models/Block'
 import { Conversation, FIELDS_OF } from '@/models/Conversation'
 import { Message } from '@/models/Message'
 import { User, type StoredUser } from '@/models/User'
 import { NAMED, personView } from '@/services/accounts/userViews'
 import { loadHomes, type Home } from '@/services/listings/homes'
 import { cardOrWithheldView, contactView, ownerView, type Ties } from '@/services/privacy/views'
+import { blockedAmong } from '@/services/safety/blocks'
 import { savedAmong } from '@/services/shortlist/shortlist'
 import { seatAt, takeSeat, type Seat } from './seats'
 import { messageView } from './views'
@@ -25,12 +25,12 @@ const byId = <Row extends { _id: unknown }>(rows: Row[]): Map<string, Row> => ne
 const describe = async (user: StoredUser, seats: Seat[]): Promise<Described[]> => {
   const listingIds = seats.map(({ conversation }) => conversation.listingId)
   const otherIds = seats.map(({ otherId }) => otherId)
-  const [homes, saved, others, lastMessages, blocks] = await Promise.all([
+  const [homes, saved, others, lastMessages, blocked] = await Promise.all([
     loadHomes(listingIds),
     savedAmong(user, listingIds),
     User.find({ _id: { $in: otherIds } }, NAMED).lean().then(byId),
     Message.find({ _id: { $in: seats.flatMap(({ conversation, side }) => conversation[side].lastMessageId ?? []) } }).lean().then(byId),
-    Block.find({ blockerId: user._id, blockedId: { $in: otherIds } }).lean(),
+    blockedAmong(user._id, otherIds),
   ])
   return seats.flatMap(({ conversation, side, otherSide, otherId, unread }) => {
     const listingId = String(conversation.listingId)
@@ -50,7 +50,7 @@ const describe = async (user: StoredUser, seats: Seat[]): Promise<Described[]> =
       lastMessage: lastMessage ? messageView(lastMessage, other) : null,
       unread,
       status: other.status === 'closed' ? 'closed' : conversation.status,
-      blockedByMe: blocks.some(({ blockedId }) => blockedId.equals(otherId)),
+      blockedByMe: blocked.has(String(otherId)),
       createdAt: conversation.createdAt,
       lastMessageAt: conversation[side].lastMessageAt,
     }

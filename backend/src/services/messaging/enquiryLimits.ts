@@ -36,11 +36,12 @@ export const withinEnquiryLimits = async <Result extends { created: boolean }>(u
   let result: Result | undefined
   try {
     for (const [limit, key] of limits) {
-      await spend(limit, key).then(() => spent.push([limit, key]), async (error: unknown) => {
-        if (error instanceof Refusal) {
-          spent.push([limit, key])
-          // A network is shared, so reaching its limit says nothing of this account.
-          await (key === emailKey && noteRefusal(user))
+      // A refused use is counted too, so it is given back with the rest.
+      spent.push([limit, key])
+      await spend(limit, key).catch(async (error: unknown) => {
+        // A network is shared, so reaching its limit says nothing of this account.
+        if (error instanceof Refusal && key === emailKey) {
+          await noteRefusal(user)
         }
         throw error
       })

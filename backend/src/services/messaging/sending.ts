@@ -4,10 +4,10 @@ import { settings } from '@/config/settings'
 import { MINUTE, spend } from '@/database/rateLimit'
 import { conflict, forbidden } from '@/errors'
 import { messagingWords } from '@/lang/messaging'
-import { Block } from '@/models/Block'
 import { Message, type StoredMessage } from '@/models/Message'
 import { suspended } from '@/services/accounts/caller'
 import { holdOpen, writeAs } from '@/services/accounts/writeAs'
+import { blocksBetween } from '@/services/safety/blocks'
 import { appendMessage } from './append'
 import { takeSeat } from './seats'
 import { messageView, type MessageView } from './views'
@@ -36,10 +36,10 @@ export const sendMessage = async (senderId: Types.ObjectId, conversationId: stri
     if (seat.conversation.status === 'closed' || !await holdOpen(seat.otherId)) {
       throw conflict('conversation_ended', messagingWords('ended'))
     }
-    const blocks = await Block.find({ blockerId: { $in: [senderId, seat.otherId] }, blockedId: { $in: [senderId, seat.otherId] } }).lean()
-    if (blocks.some(({ blockerId }) => blockerId.equals(senderId))) {
+    const { byMe, byThem } = await blocksBetween(senderId, seat.otherId)
+    if (byMe) {
       throw forbidden('blocked_by_you', messagingWords('blockedByYou'))
     }
-    return appendMessage(seat, { kind: 'text', body, clientId }, { delivered: blocks.length === 0 })
+    return appendMessage(seat, { kind: 'text', body, clientId }, { delivered: !byThem })
   }))
 }
