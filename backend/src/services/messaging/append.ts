@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns'
+import { Types } from 'mongoose'
 import { Conversation, FIELDS_OF } from '@/models/Conversation'
 import { Message, type StoredMessage } from '@/models/Message'
 import type { Seat } from './seats'
@@ -9,15 +10,12 @@ const REMIND_AFTER_MINUTES = 15
 
 export const nextReminder = (): Date => addMinutes(new Date(), REMIND_AFTER_MINUTES)
 
-/**
- * Adds a message and updates what each side sees. Call it inside the transaction that read the seat:
- * writing the conversation makes its messages commit one at a time, in the order of `sentAt`.
- */
-export const appendMessage = async (seat: Seat, content: Content, { delivered }: { delivered: boolean }): Promise<StoredMessage> => {
+/** A new message, and the changes that it makes to what each side sees. */
+export const composeMessage = (seat: Seat, content: Content, { delivered }: { delivered: boolean }): { message: StoredMessage, changes: Record<string, unknown> } => {
   const { conversation, side, otherSide, userId, otherId } = seat
   // Nodes' clocks differ, and two messages can share a millisecond.
   const sentAt = new Date(Math.max(Date.now(), conversation.lastMessageAt.getTime() + 1))
-  const message = (await Message.create({ ...content, conversationId: conversation._id, senderId: userId, audience: delivered ? [userId, otherId] : [userId], sentAt })).toObject()
+  const message = { ...content, _id: new Types.ObjectId(), conversationId: conversation._id, senderId: userId, audience: delivered ? [userId, otherId] : [userId], sentAt }
 
   const changes: Record<string, unknown> = { lastMessageAt: sentAt }
   for (const viewer of delivered ? [side, otherSide] : [side]) {
@@ -32,6 +30,16 @@ export const appendMessage = async (seat: Seat, content: Content, { delivered }:
       changes[`${otherSide}.remindAt`] = nextReminder()
     }
   }
-  await Conversation.updateOne({ _id: conversation._id }, { $set: changes })
+  return { message, changes }
+}
+
+/**
+ * Stores a message. Call it inside the transaction that read the seat:
+ * writing the conversation makes its messages commit one at a time, in the order of `sentAt`.
+ */
+export const appendMessage = async (seat: Seat, content: Content, options: { delivered: boolean }): Promise<StoredMessage> => {
+  const { message, changes } = composeMessage(seat, content, options)
+  await Message.create(message)
+  await Conversation.updateOne({ _id: seat.conversation._id }, { $set: changes })
   return message
 }
