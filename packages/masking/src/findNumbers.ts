@@ -1,0 +1,130 @@
+import { numberSpellings } from './numberSpellings'
+import { NUMBER_WORDS, UNIT_WORDS } from './vocabulary/addressWords'
+import { AFTER_A_LABEL, CALLING, CALLING_FILLERS, MEASURES, NOT_A_DOOR, NUMBERED_THINGS, TRANSPORT_AFTER } from './vocabulary/cues'
+import { wordSet } from './vocabulary/wordSet'
+import { leadUp, wordAfter, wordBefore, type Run, type Word } from './words'
+
+/** A place in the text that reads as one of the home's numbers, whatever it means there. */
+export interface NumberSighting extends Run { text: string }
+
+const LINKS_TO_A_NAME = wordSet('the on at in of')
+const LISTING_ROUTES = wordSet('and or x night')
+const LATEST_HOUR = 24
+
+/** Keeps "2/1" and "2.1" apart from "21", while "2 1" is read as it. */
+const separator = (previous: Word | undefined, word: Word): string =>
+  !previous?.digits || !word.digits || word.link === 'space' ? '' : /^ ?[-–—/&] ?$/.test(word.gap) ? '/' : '.'
+
+/** Makes a reader for the home's numbers, which takes the longest spelling at each place. */
+export const numberReader = (numbers: string[]): ((words: Word[]) => NumberSighting[]) => {
+  const spellings = new Set(numbers.flatMap(numberSpellings))
+  const starts = new Set([...spellings].flatMap((spelling) => [...spelling].map((_letter, index) => spelling.slice(0, index + 1))))
+  return (words) => {
+    const sightings: NumberSighting[] = []
+    for (let from = 0; from < words.length; from++) {
+      let longest: NumberSighting | undefined
+      let text = ''
+      for (let at = from, word = words[at]; word && (at === from || (starts.has(text) && word.link !== 'stop')); word = words[++at]) {
+        text += (at > from ? separator(words[at - 1], word) : '') + word.text
+        longest = spellings.has(text) ? { from, to: at + 1, text } : longest
+      }
+      if (longest) {
+        sightings.push(longest)
+        from = longest.to - 1
+      }
+    }
+    return sightings
+  }
+}
+
+/** The words that a name could start at, if it follows this number. */
+export const namesAfter = (words: Word[], { to, text }: NumberSighting): number[] =>
+  LINKS_TO_A_NAME.has(words[to]?.text) && (words[to]?.text === 'the' || /\d/.test(text)) ? [to, to + 1] : [to]
+
+/** Part of a price, a decimal, a date, a time or a code such as "LS6". */
+const startsInsideSomething = (words: Word[], from: number): boolean => {
+  const word = words[from]
+  const previous = words[from - 1]
+  return /[£$€]$/.test(word?.gap ?? '') || (word?.link === 'glued'
+    ? !NUMBER_WORDS.has(previous?.text) && !UNIT_WORDS.has(previous?.text) && (previous?.text.length ?? 0) <= 2
+    : previous?.digits === true && /^[.,:/+-]$/.test(word?.gap ?? ''))
+}
+
+const isAmount = (words: Word[], { from, to }: Run): boolean => {
+  const next = words[to]
+  return startsInsideSomething(words, from) || (next !== undefined && (
+    next.link === 'glued' || /^ ?[%+°]/.test(next.gap) || (next.digits && /^[.,:/–-]$/.test(next.gap)) || MEASURES.has(wordAfter(words, to)?.text)))
+}
+
+/** "the number 47 bus", "buses no. 47 and 56" */
+const isRoute = (words: Word[], from: number, to: number): boolean => {
+  const after = words.slice(to, to + 6).find((word) => !word.digits && !LISTING_ROUTES.has(word.text))
+  const [previous, earlier] = leadUp(words, from, 2)
+  return (after !== undefined && TRANSPORT_AFTER.has(wordAfter([after], 0)?.text)) || NOT_A_DOOR.has(previous) || ((previous === 'the' || previous === 'is') && NOT_A_DOOR.has(earlier))
+}
+
+/** Where the words that introduce a number start: "flat no. 14". */
+const startOfLabel = (words: Word[], from: number): number => {
+  const isLabel = (index: number, labels: typeof UNIT_WORDS): boolean => labels.has(words[index - 1]?.text) && /^[ .:#-]{0,3}$/.test(words[index]?.gap ?? '')
+  const start = isLabel(from, NUMBER_WORDS) ? from - 1 : from
+  return isLabel(start, UNIT_WORDS) && (words[start]?.link !== 'stop' || words[start - 1]?.text.endsWith('pt')) ? start - 1 : start
+}
+
+/** Whether the words around a number say that it is the one on the door. */
+const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boolean): boolean => {
+  const { from, to, text } = sighting
+  const start = startOfLabel(words, from)
+  if (isAmount(words, sighting) || isRoute(words, start, to)) {
+    return false
+  }
+  const next = wordAfter(words, to)
+  const standsAlone = !next || AFTER_A_LABEL.has(next.text)
+  const label = start < from ? words[from - 1]?.text : undefined
+  if (/^[a-z]$/.test(text)) {
+    return label !== undefined && (standsAlone || words[from]?.capital === true)
+  }
+  const lead = leadUp(words, from, 4)
+  const isLong = /^\d../.test(text) || Number(text) >= 10
+  if (label === 'no' && !words[from]?.gap.includes('.')) {
+    return text !== 'one' && (standsAlone || isLong)
+  }
+  if (NUMBER_WORDS.has(label) || words[from]?.gap.endsWith('#')) {
+    return standsAlone || !(text === '1' || text === 'one')
+  }
+  if (label !== undefined || NUMBERED_THINGS.has(wordBefore(words, from)?.text) || (isWholeNumber && /^\d+[a-z]\d*$|^\d\d+\/\d/.test(text))) {
+    return standsAlone || isLong
+  }
+  const cue = lead.findIndex((word) => !CALLING_FILLERS.has(word))
+  const isCalled = CALLING.has(lead[cue]) || (lead[0] === 'is' && (NUMBER_WORDS.has(lead[1]) || NUMBERED_THINGS.has(lead[1]) || UNIT_WORDS.has(lead[1])) && !NOT_A_DOOR.has(lead[2]))
+  const isDisplayed = words.slice(to, to + 2).some((word) => word.text === 'on') && words.slice(to + 1, to + 5).some((word) => NUMBERED_THINGS.has(word.text))
+  const couldBeTime = lead[0] === 'at' && Number(text) <= 12 && lead[cue] === 'come'
+  return text !== 'one' && (isDisplayed || (standsAlone && !couldBeTime && (isCalled || (lead[0] === 'at' && Number(text) > LATEST_HOUR))))
+}
+
+/** A neighbour's number beside the street's name places the home as well as its own does. */
+const numbersBefore = (words: Word[], names: Run[]): Run[] => names.flatMap(({ from }) => {
+  const at = words[from - 1]?.text.length === 1 && words[from - 1]?.link === 'glued' ? from - 2 : from - 1
+  const word = wordAfter(words, from) && words[at]
+  return word?.digits && word.text.length <= 3 && !startsInsideSomething(words, at) ? [{ from: startOfLabel(words, at), to: from }] : []
+})
+
+/** The numbers that give the home away: those beside one of its names, and those that the text calls its number. */
+export const findNumbers = (words: Word[], sightings: NumberSighting[], names: Run[], numbers: string[]): Run[] => {
+  const found = numbersBefore(words, names)
+  const starts = new Set([...names, ...found].map(({ from }) => from))
+  const ends = new Set(names.map(({ to }) => to))
+  // From the right, so that "Flat 2, 35 Rowan Street" is followed back from its name.
+  for (const [index, sighting] of sightings.toReversed().entries()) {
+    const from = startOfLabel(words, sighting.from)
+    const next = wordAfter(words, sighting.to)
+    const isNumeral = sighting.text.length > 1 || words[sighting.from]?.digits === true || from < sighting.from
+    const followsAnother = sightings[sightings.length - index - 2]?.to === sighting.from
+    const leads = namesAfter(words, sighting).some((at) => starts.has(at)) && (followsAnother || !startsInsideSomething(words, sighting.from))
+    const trails = ends.has(from) && !isAmount(words, sighting) && (!next || AFTER_A_LABEL.has(next.text))
+    if ((isNumeral && (leads || trails)) || readsAsDoor(words, sighting, numbers.includes(sighting.text))) {
+      found.push({ from, to: sighting.to })
+      starts.add(from)
+    }
+  }
+  return found
+}
