@@ -3,5 +3,5 @@ import type { Controller } from '@/routes/controller'
 import { viewHome } from '@/services/privacy/viewHome'
 
 export const homeController: Controller<typeof homeRoutes> = {
-  'GET /listings/:id': ({ caller, params }) => viewHome(params.id, caller?.user),
+  'GET /listings/:id': ({ caller, params, query }) => viewHome(params.id, caller?.user, query.as),
 }

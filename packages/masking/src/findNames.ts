@@ -3,7 +3,7 @@ import type { Name } from './readAddress'
 import { typeSpelt, type NameType } from './vocabulary/addressWords'
 import { AFTER_A_LABEL, COMPOUND_ENDS, DESCRIBING, ENDS_OF_A_STREET, HEADING_FOR, LANDMARKS, LOCATING, NAMING, STREET_NOUNS } from './vocabulary/cues'
 import { isEveryday } from './vocabulary/everydayWords'
-import { leadUp, readingsFrom, wordAfter, wordBefore, type Run, type Word } from './words'
+import { leadUp, readingsFrom, wordAfter, wordBefore, type Reading, type Run, type Word } from './words'
 
 /** A text, with what is known of it before names are looked for. */
 export interface Scene {
@@ -45,10 +45,10 @@ const isStuckToType = (text: string, { cores, type }: Name, isOneWord: boolean):
     ? type.spellings.includes(text.slice(core.length))
     : isOneWord && text.length >= 8 && text[0] === core[0] && isSlipFor(text, `${core}${type.spellings[0]}`))
 
-const sightingsAt = ({ words, isNumbered }: Scene, from: number, name: Name, longest: number): Sighting[] => {
+const sightingsAt = ({ words, isNumbered }: Scene, from: number, name: Name, readings: Reading[]): Sighting[] => {
   const numbered = isNumbered(from)
   const sightings: Sighting[] = []
-  for (const { text, to } of readingsFrom(words, from, longest)) {
+  for (const { text, to } of readings) {
     const length = to - from
     const exact = name.cores.some((core) => isSame(text, core))
     const isUnusual = numbered || !isEveryday(text)
@@ -166,7 +166,10 @@ const givesAway = (scene: Scene, sighting: Sighting, name: Name): boolean => {
 export const findName = (scene: Scene, name: Name): Run[] => {
   const longest = Math.max(...name.cores.map((core) => core.length)) + (name.type?.spellings[0]?.length ?? 0) + MOST_EXTRA_LETTERS
   return scene.words.flatMap((word, from) => {
-    const sightings = sightingsAt(scene, from, name, longest)
+    const readings = readingsFrom(scene.words, from, longest)
+    // In "62agreat western", the word starts with the door number's letter.
+    const lessALetter = word.link === 'glued' && scene.isNumbered(from) ? readings.map(({ text, to }) => ({ text: text.slice(1), to })) : []
+    const sightings = [readings, lessALetter].flatMap((each) => sightingsAt(scene, from, name, each))
     // An exact reading wins over a slip that takes in the next word too.
     const best = sightings.filter(({ exact, typeAt }) => exact || typeAt !== undefined || !sightings.some((other) => other.exact))
     const found: Run[] = isRunTogether(word.text, name) ? [{ from, to: from + 1 }] : best.filter((sighting) => givesAway(scene, sighting, name))

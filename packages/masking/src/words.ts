@@ -16,6 +16,9 @@ export interface Word {
 /** Words `from` up to but not including `to`. */
 export interface Run { from: number, to: number }
 
+/** Several words run together, up to but not including `to`. */
+export interface Reading { text: string, to: number }
+
 const UNSEEN = /[\p{M}\p{Cf}]/gu
 const APOSTROPHES = new Set('\'’‘`´ʼ')
 // Cyrillic and Greek letters that pass for Latin ones.
@@ -94,7 +97,7 @@ export const leadUp = (words: Word[], index: number, count: number): string[] =>
 }
 
 /** Each way of reading on from an index with the gaps left out, shortest first, up to a length. */
-export const readingsFrom = (words: Word[], from: number, longest: number): { text: string, to: number }[] => {
+export const readingsFrom = (words: Word[], from: number, longest: number): Reading[] => {
   const readings = []
   let text = ''
   for (let word = words[from]; word && text.length + word.text.length <= longest; word = words[from + readings.length]) {

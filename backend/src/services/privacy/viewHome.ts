@@ -6,8 +6,8 @@ import { loadHome } from '@/services/listings/homes'
 import { savedAmong } from '@/services/shortlist/shortlist'
 import { contactView, ownerView, publicView, type ListingView } from './views'
 
-/** A home's page, in the view that this viewer has earned. */
-export const viewHome = async (id: string, viewer: StoredUser | undefined): Promise<ListingView | Withheld> => {
+/** A home's page, in the view that this viewer has earned. Its owner may ask to see it as a stranger would, even as a draft. */
+export const viewHome = async (id: string, viewer: StoredUser | undefined, as?: 'stranger'): Promise<ListingView | Withheld> => {
   const [home, savedIds, conversation] = await Promise.all([
     loadHome(id),
     savedAmong(viewer, [id]),
@@ -15,7 +15,7 @@ export const viewHome = async (id: string, viewer: StoredUser | undefined): Prom
   ])
   const saved = savedIds.has(id)
   if (home && viewer?._id.equals(home.owner._id)) {
-    return ownerView(home, { saved })
+    return as ? publicView(home) : ownerView(home, { saved })
   }
   if (!home || home.listing.status === 'draft') {
     throw notFound()

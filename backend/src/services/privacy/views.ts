@@ -2,6 +2,8 @@
 import type * as z from 'zod'
 import { weeklyRent } from '@latchkey/contract/rules/rent'
 import type { cardSchema, listingSchema, Withheld } from '@latchkey/contract/schemas/listingViews'
+import type { Person } from '@latchkey/contract/schemas/users'
+import { createMasker } from '@latchkey/masking/masker'
 import { personView } from '@/services/accounts/userViews'
 import { isLive, isWithheld, statusOf, type Home } from '@/services/listings/homes'
 
@@ -34,6 +36,12 @@ const summaryOf = (home: Home, { saved = false }: Ties): Omit<CardView, 'photo' 
 const withheldView = (home: Home, { saved = false }: Ties): Withheld =>
   ({ id: String(home.listing._id), withheld: true, available: false, status: statusOf(home) === 'hidden' ? 'hidden' : 'withdrawn', saved })
 
+/** A name such as "47 Alder Road Ltd" gives the home away too. It can change at any time, so it is masked as it is read. */
+export const publicOwner = ({ listing, owner }: Home): Person => {
+  const person = personView(owner, 'landlord')
+  return owner.displayName ? { ...person, displayName: createMasker(listing).mask(person.displayName) } : person
+}
+
 const fullView = (home: Home, view: ListingView['view'], ties: Ties): ListingView => {
   const { listing, owner } = home
   const text = view === 'public' ? listing.masked : listing
@@ -42,7 +50,7 @@ const fullView = (home: Home, view: ListingView['view'], ties: Ties): ListingVie
     view,
     status: statusOf(home),
     ownerId: String(owner._id),
-    owner: personView(owner, 'landlord'),
+    owner: view === 'public' ? publicOwner(home) : personView(owner, 'landlord'),
     advertiser: listing.advertiser,
     nation: listing.nation,
     title: text.title,
