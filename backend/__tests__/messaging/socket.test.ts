@@ -28,7 +28,7 @@ describe('signing in', () => {
   test('the website\'s cookie counts only from its own origin', async () => {
     const email = newEmail()
     const code = await codeBroughtBy(server.dataDir, email, () => server.guest.post('/auth/code', { email }))
-    const cookie = (await server.guest.post('/auth/verify', { email, code, cookie: true })).headers['set-cookie'][0].split(';')[0]
+    const cookie = (await server.guest.post('/auth/verify', { email, code, cookie: true }).set('Origin', server.url)).headers['set-cookie'][0].split(';')[0]
     const [own, foreign] = await Promise.all([server.url, 'https://elsewhere.example'].map((origin) => openSocket(server.url, { origin, headers: { cookie } })))
     own.send('auth')
     foreign.send('auth')
@@ -38,7 +38,7 @@ describe('signing in', () => {
 
   test.each([
     ['signing out', (user) => user.post('/auth/sign-out'), /session_ended/],
-    ['closing the account', (user) => user.delete('/account'), /account_closed|session_ended/],
+    ['closing the account', (user) => user.delete('/account').expect(204), /account_closed|session_ended/],
     ['a suspension', (user) => User.updateOne({ _id: user.id }, { status: 'suspended' }), /suspended/],
   ])('%s closes it with 4401, and it cannot come back', async (_name, end, reason) => {
     const user = await server.signIn()
