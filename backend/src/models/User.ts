@@ -6,7 +6,7 @@ export interface StoredUser {
   _id: Types.ObjectId
   /** Erased when the account closes. */
   email?: string
-  /** The email's key, set at sign-in, which leads from a suspension or a report to whoever now has that email. Erased with it. */
+  /** The email's key, which leads from a suspension or a report to whoever now has that email. Erased with it. */
   emailKey?: string
   displayName?: string
   createdAt: Date
@@ -21,6 +21,7 @@ export interface StoredUser {
   writes: number
 }
 
+// Small enough not to shard: one short record for each account, always read by id, email or email key.
 const schema = new Schema<StoredUser>({
   email: { type: String, unique: true, sparse: true },
   emailKey: { type: String, index: true, sparse: true },

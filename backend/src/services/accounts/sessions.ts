@@ -1,5 +1,6 @@
 import { addDays, differenceInMinutes } from 'date-fns'
 import type { Types } from 'mongoose'
+import { RETENTION } from '@latchkey/contract/rules/retention'
 import { settings } from '@/config/settings'
 import { inTransaction } from '@/database/transaction'
 import { notSignedIn } from '@/errors'
@@ -9,12 +10,10 @@ import type { Caller, OpenUser } from './caller'
 import { readToken, type Claims, type TokenKind } from './tokens'
 import { writeAs } from './writeAs'
 
-/** A device that goes unused for this long is signed out. */
-export const SESSION_IDLE_DAYS = 90
 const NOTE_ACTIVITY_MINUTES = 10
 const USER_AGENT_LENGTH = 300
 
-const seenNow = (): Pick<StoredSession, 'lastSeenAt' | 'expiresAt'> => ({ lastSeenAt: new Date(), expiresAt: addDays(new Date(), SESSION_IDLE_DAYS) })
+const seenNow = (): Pick<StoredSession, 'lastSeenAt' | 'expiresAt'> => ({ lastSeenAt: new Date(), expiresAt: addDays(new Date(), RETENTION.idleSessionDays) })
 
 export const startSession = (userId: Types.ObjectId, userAgent: string): Promise<Caller> =>
   writeAs(userId, async (user) => ({

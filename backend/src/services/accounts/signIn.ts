@@ -13,14 +13,16 @@ export const accountFor = async (email: string): Promise<StoredUser> => {
   const emailKey = emailKeyOf(email)
   const suspension = await Suspension.findById(emailKey).lean()
   const standing = suspension ? { status: 'suspended', suspensionReason: suspension.reason } : { status: 'active' }
-  return User.findOneAndUpdate({ email }, { $set: { emailKey }, $setOnInsert: standing }, { upsert: true, returnDocument: 'after' }).lean().orFail()
+  return User.findOneAndUpdate({ email }, { $setOnInsert: { emailKey, ...standing } }, { upsert: true, returnDocument: 'after' }).lean().orFail()
 }
 
 interface Attempt { email: string, code: string, existingOnly?: boolean }
 
 export const signIn = async ({ email, code, existingOnly }: Attempt, userAgent: string): Promise<Caller> => {
+  // Looked up first: if the account closes while the code is being judged, this fails and does not start a new one.
+  const existing = await User.findOne({ email }).lean()
   await redeemCode(email, code)
-  const user = existingOnly ? await User.findOne({ email }).lean() : await accountFor(email)
+  const user = existing ?? (existingOnly ? undefined : await accountFor(email))
   if (!user || (user.demo && !settings.DEMO)) {
     throw notFound(signInWords('noAccount'), 'no_account')
   }
