@@ -130,8 +130,10 @@ test('whatever the network does, each message arrives once and in order, or neve
           await settle()
           await user.post(`/conversations/${id}/read`).expect(204)
           unread.set(user, 0)
+        } else if (act === 'drop' || act === 'kill') {
+          phone[act]()
         } else {
-          await (phone[act] ?? (() => sleep(20)))()
+          await sleep(20)
         }
       }
       await settle()
