@@ -1,0 +1,51 @@
+import { createMasker, type HomeAddress } from '@latchkey/masking/masker'
+import { hideSpans, mergeSpans, type Span } from '@latchkey/masking/spans'
+import { typeSpelt } from '@latchkey/masking/vocabulary/addressWords'
+import { readWords, wordBefore, type Word } from '@latchkey/masking/words'
+
+const POSTCODE = /\b[a-z]{1,2}\d[a-z\d]?[\s-]{0,2}\d[a-z]{2}\b/gi
+const LONGEST_NAME = 4
+const LONGEST_DOOR_NUMBER = 4
+
+const isDoorNumber = (word: Word | undefined): boolean => word !== undefined && word.digits && word.text.length <= LONGEST_DOOR_NUMBER && !word.gap.includes('£')
+
+/** Where the name that ends at a word such as "Road" begins: at its door number, or else at its first capital. */
+const startOfName = (words: Word[], end: number, anyCase: boolean): Word | undefined => {
+  let first: Word | undefined
+  for (let at = end; end - at < LONGEST_NAME; at -= 1) {
+    const word = wordBefore(words, at)
+    if (at < end && isDoorNumber(words[at - 1])) {
+      return words[at - 1]
+    }
+    if (!word) {
+      break
+    }
+    if ((word.capital && words[end]?.capital && (at === end || first === words[at])) || (anyCase && at === end)) {
+      first = word
+    }
+  }
+  return first
+}
+
+/** Whatever has the shape of some address. `wary` takes in bare numbers and streets in lower case too. */
+const findAnyAddress = (text: string, wary: boolean): Span[] => {
+  const words = readWords(text)
+  const spans = [...text.matchAll(POSTCODE)].map(({ index, 0: found }): Span => ({ start: index, end: index + found.length, kind: 'postcode' }))
+  words.forEach((word, index) => {
+    const type = typeSpelt(word.text)
+    const first = type ? startOfName(words, index, wary && type.kind === 'street') : wary && isDoorNumber(word) && word
+    if (first) {
+      spans.push({ start: first.start, end: word.end, kind: 'address' })
+    }
+  })
+  return mergeSpans(text, spans)
+}
+
+/**
+ * Hides a home's address in what people wrote to each other or to us, and anything else shaped like one: the address may
+ * since have been corrected, or erased when its owner left, and people mention other homes.
+ */
+export const maskForModerators = (texts: string[], home: Partial<HomeAddress> | undefined): string[] => {
+  const { addressFull = '', postcode = '', approxArea } = home ?? {}
+  return createMasker({ addressFull, postcode, approxArea }).maskTogether(texts).map((text) => hideSpans(text, findAnyAddress(text, !addressFull)))
+}
