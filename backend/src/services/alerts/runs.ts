@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import type { QueryFilter, Types } from 'mongoose'
+import type { Types } from 'mongoose'
 import { nextSendAt } from '@latchkey/contract/rules/alerts'
 import { settings } from '@/config/settings'
 import { inTransaction } from '@/database/transaction'
@@ -10,7 +10,7 @@ import { alertLetter } from './alertLetter'
 import { News, type Reader } from './news'
 import { closeRound, forgetOldPublications, noteInstantThrough, readProgress } from './publications'
 
-type Selection = QueryFilter<StoredSavedSearch>
+type Selection = Record<string, unknown>
 
 interface Run {
   news: News

@@ -7,14 +7,21 @@ const POSTCODE = /\b[a-z]{1,2}\d[a-z\d]?[\s-]{0,2}\d[a-z]{2}\b/gi
 const LONGEST_NAME = 4
 const LONGEST_DOOR_NUMBER = 4
 
-const isDoorNumber = (word: Word | undefined): boolean => word !== undefined && word.digits && word.text.length <= LONGEST_DOOR_NUMBER && !word.gap.includes('£')
+/** Money is left alone, since it is the evidence of a scam. */
+const isMoney = (words: Word[], index: number): boolean =>
+  [index, index - 1, index - 2].some((at) => words[at]?.gap.endsWith('£') && words.slice(at + 1, index + 1).every(({ gap }) => gap === ',' || gap === '.'))
+
+const isDoorNumber = (words: Word[], index: number): boolean => {
+  const word = words[index]
+  return word !== undefined && word.digits && word.text.length <= LONGEST_DOOR_NUMBER && !isMoney(words, index)
+}
 
 /** Where the name that ends at a word such as "Road" begins: at its door number, or else at its first capital. */
 const startOfName = (words: Word[], end: number, anyCase: boolean): Word | undefined => {
   let first: Word | undefined
   for (let at = end; end - at < LONGEST_NAME; at -= 1) {
     const word = wordBefore(words, at)
-    if (at < end && isDoorNumber(words[at - 1])) {
+    if (at < end && isDoorNumber(words, at - 1)) {
       return words[at - 1]
     }
     if (!word) {
@@ -33,7 +40,7 @@ const findAnyAddress = (text: string, wary: boolean): Span[] => {
   const spans = [...text.matchAll(POSTCODE)].map(({ index, 0: found }): Span => ({ start: index, end: index + found.length, kind: 'postcode' }))
   words.forEach((word, index) => {
     const type = typeSpelt(word.text)
-    const first = type ? startOfName(words, index, wary && type.kind === 'street') : wary && isDoorNumber(word) && word
+    const first = type ? startOfName(words, index, wary && type.kind === 'street') : wary && isDoorNumber(words, index) && word
     if (first) {
       spans.push({ start: first.start, end: word.end, kind: 'address' })
     }
