@@ -22,7 +22,7 @@ const loadPublished = async (id: string): Promise<Home> => {
 }
 
 export const listingFileOf = async (home: Home): Promise<ListingFileView> =>
-  ({ listing: moderatorView(home), hidden: home.listing.status === 'hidden', owner: partyOrNull(await followLead({ id: home.owner._id })) })
+  ({ listing: moderatorView(home), hidden: home.listing.status === 'hidden', owner: partyOrNull(await followLead({ id: home.owner._id }), home.listing) })
 
 export const readListingFile = async (id: string): Promise<ListingFileView> => listingFileOf(await loadPublished(id))
 

@@ -1,4 +1,4 @@
-import { createMasker, type HomeAddress } from '@latchkey/masking/masker'
+import { createMasker, type HomeAddress, type Masker } from '@latchkey/masking/masker'
 import { hideSpans, mergeSpans, type Span } from '@latchkey/masking/spans'
 import { typeSpelt } from '@latchkey/masking/vocabulary/addressWords'
 import { readWords, wordBefore, type Word } from '@latchkey/masking/words'
@@ -48,11 +48,17 @@ const findAnyAddress = (text: string, wary: boolean): Span[] => {
   return mergeSpans(text, spans)
 }
 
+const maskerFor = ({ addressFull = '', postcode = '', approxArea }: Partial<HomeAddress> = {}): Masker => createMasker({ addressFull, postcode, approxArea })
+
+/** A name such as "47 Alder Road Ltd" is masked too. One with no number is judged only against a home, since people are called Lane. */
+export const maskName = (name: string, home: Partial<HomeAddress> | undefined): string => {
+  const masked = maskerFor(home).mask(name)
+  return /\d/.test(masked) ? hideSpans(masked, findAnyAddress(masked, false)) : masked
+}
+
 /**
  * Hides a home's address in what people wrote to each other or to us, and anything else shaped like one: the address may
  * since have been corrected, or erased when its owner left, and people mention other homes.
  */
-export const maskForModerators = (texts: string[], home: Partial<HomeAddress> | undefined): string[] => {
-  const { addressFull = '', postcode = '', approxArea } = home ?? {}
-  return createMasker({ addressFull, postcode, approxArea }).maskTogether(texts).map((text) => hideSpans(text, findAnyAddress(text, !addressFull)))
-}
+export const maskForModerators = (texts: string[], home: Partial<HomeAddress> | undefined): string[] =>
+  maskerFor(home).maskTogether(texts).map((text) => hideSpans(text, findAnyAddress(text, !home?.addressFull)))

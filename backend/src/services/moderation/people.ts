@@ -1,11 +1,13 @@
 import type { Types } from 'mongoose'
 import { ID_PATTERN } from '@latchkey/contract/schemas/common'
 import type { Party } from '@latchkey/contract/schemas/moderation'
+import type { HomeAddress } from '@latchkey/masking/masker'
 import { settings } from '@/config/settings'
 import { emailKeyOf } from '@/database/secret'
 import { Suspension } from '@/models/Suspension'
 import { User } from '@/models/User'
 import type { OpenUser } from '@/services/accounts/caller'
+import { maskName } from './masking'
 
 /** How a record points at someone: by their account, and by their email's key, which outlives it. */
 export interface Lead { id?: Types.ObjectId | string, key?: string }
@@ -31,7 +33,7 @@ export const followLeads = async (leads: Lead[]): Promise<(Person | undefined)[]
 
 export const followLead = async (lead: Lead): Promise<Person | undefined> => (await followLeads([lead]))[0]
 
-export const partyView = ({ key, user, suspensionReason }: Person): Party =>
-  ({ ref: user ? String(user._id) : key, displayName: user?.displayName ?? null, closed: !user, suspended: suspensionReason !== undefined })
+export const partyView = ({ key, user, suspensionReason }: Person, home?: HomeAddress): Party =>
+  ({ ref: user ? String(user._id) : key, displayName: user?.displayName ? maskName(user.displayName, home) : null, closed: !user, suspended: suspensionReason !== undefined })
 
-export const partyOrNull = (person: Person | undefined): Party | null => person ? partyView(person) : null
+export const partyOrNull = (person: Person | undefined, home?: HomeAddress): Party | null => person ? partyView(person, home) : null

@@ -44,8 +44,8 @@ export const readReportFile = async (caller: Caller, id: string): Promise<z.inpu
   return {
     ...rowOf(report, home),
     details,
-    reporter: partyOrNull(reporter),
-    subject: partyOrNull(subject),
+    reporter: partyOrNull(reporter, home?.listing),
+    subject: partyOrNull(subject, home?.listing),
     home: home ? await listingFileOf(home) : null,
     textWhenReported: report.listingText && !isDeepStrictEqual(report.listingText, home?.listing.masked) ? report.listingText : null,
   }
