@@ -39,7 +39,7 @@ const withheldView = (home: Home, { saved = false }: Ties): Withheld =>
 /** A name such as "47 Alder Road Ltd" gives the home away too. It can change at any time, so it is masked as it is read. */
 export const publicOwner = ({ listing, owner }: Home): Person => {
   const person = personView(owner, 'landlord')
-  return owner.displayName ? { ...person, displayName: createMasker(listing).mask(person.displayName) } : person
+  return owner.status !== 'closed' && owner.displayName ? { ...person, displayName: createMasker(listing).mask(person.displayName) } : person
 }
 
 const fullView = (home: Home, view: ListingView['view'], ties: Ties): ListingView => {
