@@ -1,6 +1,6 @@
 import type { authRoutes } from '@latchkey/contract/routes/authRoutes'
 import type { Controller } from '@/routes/controller'
-import { clearSessionCookie, requireOwnOrigin, setSessionCookie } from '@/middlewares/credentials'
+import { clearSessionCookie, readCaller, requireOwnOrigin, setSessionCookie } from '@/middlewares/credentials'
 import { networkKeyOf } from '@/middlewares/network'
 import type { Caller } from '@/services/accounts/caller'
 import { endSession, refreshSession } from '@/services/accounts/sessions'
@@ -26,6 +26,11 @@ export const authController: Controller<typeof authRoutes> = {
     return { user: selfView(caller.user) }
   },
   'POST /auth/refresh': async ({ body }) => withTokens(await refreshSession(body.refreshToken)),
+  // No access rule fits: a guest gets an answer, and a suspended user must not pass for one.
+  'GET /auth/session': async ({ request, response }) => {
+    const caller = await readCaller(request, response)
+    return { user: caller ? selfView(caller.user) : null }
+  },
   'POST /auth/sign-out': async ({ caller, request, response }) => {
     await endSession(caller.user._id, caller.session._id)
     clearSessionCookie(request, response)

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { codeSchema, emailSchema, signedInSchema } from '../schemas/users'
+import { codeSchema, emailSchema, signedInSchema, userSchema } from '../schemas/users'
 import type { RouteTable } from './spec'
 
 export const authRoutes = {
@@ -11,5 +11,6 @@ export const authRoutes = {
     reply: signedInSchema,
   },
   'POST /auth/refresh': { summary: 'Swaps a refresh token for new tokens', access: 'public', body: z.object({ refreshToken: z.string().max(1_000) }), reply: signedInSchema },
+  'GET /auth/session': { summary: 'Who is signed in, if anyone', access: 'public', reply: z.object({ user: userSchema.nullable() }) },
   'POST /auth/sign-out': { summary: 'Ends this session', access: 'account' },
 } as const satisfies RouteTable
