@@ -17,6 +17,8 @@ export default typescript.config(
       'curly': 'error',
       'eqeqeq': 'error',
       'func-style': ['error', 'expression'],
+      // Its fix would turn `<T,>` in a .tsx file into a tag.
+      '@stylistic/comma-dangle': ['error', { ...Object.fromEntries(['arrays', 'objects', 'imports', 'exports', 'functions'].map((kind) => [kind, 'always-multiline'])), generics: 'ignore' }],
       '@stylistic/jsx-one-expression-per-line': 'off',
       '@stylistic/multiline-ternary': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { build, type BuildOptions } from 'esbuild'
+import { keepOffline } from './serviceWorker'
 import { EXPO_ENV, ROOT, runQuietly, TOOLS } from './shell'
 
 const NOT_SOURCE = /^(node_modules|dist|__tests__|\..*)$|\.tsbuildinfo$/
@@ -32,7 +33,7 @@ export const backendBundle = async (): Promise<BuildOptions> => {
   }
 }
 
-const withVite = (workspace: string) => (): Promise<void> => runQuietly([TOOLS.vite, 'build'], { cwd: path.join(ROOT, workspace) })
+const withVite = (workspace: string): Promise<void> => runQuietly([TOOLS.vite, 'build'], { cwd: path.join(ROOT, workspace) })
 
 /** Exports the phone app for some platforms into a folder. */
 export const exportApp = (platforms: string[], folder: string): Promise<void> => runQuietly(
@@ -42,9 +43,9 @@ export const exportApp = (platforms: string[], folder: string): Promise<void> =>
 
 const TARGETS: Record<string, { label: string, packages: string[], make: () => Promise<unknown> }> = {
   backend: { label: 'the server', packages: ['contract', 'masking'], make: async () => build(await backendBundle()) },
-  frontend: { label: 'the website', packages: ['contract', 'client', 'web-ui', 'map', 'masking'], make: withVite('frontend') },
-  admin: { label: 'the back office', packages: ['contract', 'client', 'web-ui'], make: withVite('admin') },
-  mobile: { label: 'the phone app for the web', packages: ['contract', 'client', 'map'], make: () => exportApp(['web'], 'dist') },
+  frontend: { label: 'the website', packages: ['contract', 'client', 'web-ui', 'map', 'masking'], make: () => withVite('frontend').then(() => keepOffline('frontend')) },
+  admin: { label: 'the back office', packages: ['contract', 'client', 'web-ui'], make: () => withVite('admin') },
+  mobile: { label: 'the phone app for the web', packages: ['contract', 'client', 'map'], make: () => exportApp(['web'], 'dist').then(() => keepOffline('mobile')) },
 }
 
 const fingerprint = async (folders: string[]): Promise<string> => {

@@ -1,0 +1,3 @@
+import { viteConfig } from '../scripts/viteConfig'
+
+export default viteConfig('/admin/', 5174)

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content">
+    <meta name="theme-color" content="#ffffff">
+    <link rel="icon" href="/icon.svg" type="image/svg+xml">
+    <title>%PRODUCT_NAME%</title>
+    <meta name="description" content="Find a home to rent anywhere in the UK and deal directly with its landlord, with no fees.">
+  </head>
+  <body style="margin:0;background:#fafafa">
+    <div id="root"></div>
+    <script type="module" src="/src/main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,38 @@
+import { createBrowserRouter } from 'react-router'
+import { CrashNotice } from '@latchkey/web-ui/CrashNotice'
+import { lazyPage } from '@latchkey/web-ui/lazyPage'
+import { Layout } from '@/components/Layout'
+
+export const router = createBrowserRouter([{
+  element: <Layout />,
+  errorElement: <CrashNotice />,
+  hydrateFallbackElement: <></>,
+  children: [{
+    errorElement: <CrashNotice />,
+    children: [
+      { path: '/', lazy: lazyPage(() => import('@/pages/FrontPage')) },
+      { path: '/search', lazy: lazyPage(() => import('@/pages/ResultsPage')) },
+      { path: '/homes/:id', lazy: lazyPage(() => import('@/pages/ListingPage')) },
+      { path: '/shortlist', lazy: lazyPage(() => import('@/pages/ShortlistPage')) },
+      { path: '/sign-in', lazy: lazyPage(() => import('@/pages/SignInPage')) },
+      { path: '/close-account', lazy: lazyPage(() => import('@/pages/CloseAccountPage')) },
+      { path: '/privacy', lazy: lazyPage(() => import('@/pages/PrivacyPage')) },
+      { path: '/credits', lazy: lazyPage(() => import('@/pages/CreditsPage')) },
+      {
+        lazy: lazyPage(() => import('@/components/SignedInOnly')),
+        children: [
+          { path: '/account', handle: { openToSuspended: true }, lazy: lazyPage(() => import('@/pages/AccountPage')) },
+          { path: '/homes/:id/enquire', lazy: lazyPage(() => import('@/pages/EnquiryPage')) },
+          { path: '/messages', lazy: lazyPage(() => import('@/pages/MessagesPage')) },
+          { path: '/messages/:id', handle: { fillsScreen: true }, lazy: lazyPage(() => import('@/pages/ConversationPage')) },
+          { path: '/alerts', lazy: lazyPage(() => import('@/pages/AlertsPage')) },
+          { path: '/my-listings', lazy: lazyPage(() => import('@/pages/MyListingsPage')) },
+          { path: '/my-listings/new', lazy: lazyPage(() => import('@/pages/ListingFormPage')) },
+          { path: '/my-listings/:id/edit', lazy: lazyPage(() => import('@/pages/ListingFormPage')) },
+          { path: '/my-listings/:id/preview', lazy: lazyPage(() => import('@/pages/ListingPreviewPage')) },
+        ],
+      },
+      { path: '*', lazy: lazyPage(() => import('@/pages/NotFoundPage')) },
+    ],
+  }],
+}])

@@ -1,0 +1,3 @@
+import { viteConfig } from '../scripts/viteConfig'
+
+export default viteConfig('/', 5173)

@@ -1,0 +1,1 @@
+export const CloseAccountScreen = (): null => null

@@ -1,0 +1,1 @@
+export const ResultsScreen = (): null => null
