@@ -21,7 +21,7 @@ export const neighbours = async (server) => {
 }
 
 /** Someone who is both renter and landlord, with `mark` in everything of theirs that closing must erase. */
-export const busyUser = async (server, { landlord, renter, home }, mark = 'Quillfeather') => {
+export const busyUser = async (server, { landlord, renter, home }, mark = 'Quillfeather', frequency = 'weekly') => {
   const user = await server.signIn({ email: newEmail(mark.toLowerCase()), displayName: `Maya ${mark}` })
   const text = {
     title: `Terrace by ${mark}`,
@@ -37,7 +37,7 @@ export const busyUser = async (server, { landlord, renter, home }, mark = 'Quill
   const draft = await publishHome(user, { ...text, status: 'draft', photos: [] })
   await user.put('/me/push-token', { token: `push-${mark}-${user.id}` }).expect(204)
   await user.put(`/shortlist/${home.id}`).expect(204)
-  await user.post('/alerts', leedsAlert({ name: `${mark} search` })).expect(200)
+  await user.post('/alerts', leedsAlert({ name: `${mark} search`, frequency })).expect(200)
   const asRenter = await enquire(user, home, { answers: [{ questionId: home.questions[0].id, value: `At ${mark} Ltd` }], moveIn: '2031-07-19', householdSize: 3, pets: true })
   const asLandlord = await enquire(renter, own)
   await say(user, asLandlord, 'Come and see it on Friday.')

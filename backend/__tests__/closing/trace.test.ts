@@ -3,6 +3,8 @@ import supertest from 'supertest'
 import { emailKeyOf } from '@/database/secret'
 import { PhotoChunk } from '@/models/PhotoChunk'
 import { PhotoFile } from '@/models/PhotoFile'
+import { Suspension } from '@/models/Suspension'
+import { User } from '@/models/User'
 import { RULES } from '@/services/closing/rules'
 import { mailSettled, runAlerts } from '../support/alerts'
 import { publishHome, uploadPhoto } from '../support/publishing'
@@ -42,12 +44,16 @@ describe('someone who used every feature, and then closed their account', () => 
 
   beforeAll(async () => {
     others = await neighbours(server)
-    leaver = await busyUser(server, others)
+    leaver = await busyUser(server, others, 'Quillfeather', 'instant')
     secondDevice = await server.signIn({ email: leaver.email })
     loosePhoto = await uploadPhoto(leaver)
     await report(others.renter, 'conversation', leaver.asLandlord)
     await publishHome(others.landlord)
     await runAlerts()
+    const moderator = await server.signIn()
+    await User.updateOne({ _id: moderator.id }, { moderator: true })
+    await moderator.post(`/admin/listings/${leaver.own.id}/hide`, { reason: 'Not their home to let.' }).expect(204)
+    await moderator.post(`/admin/accounts/${leaver.id}/suspend`, { reason: 'Asked for money up front.' }).expect(204)
     await server.guest.post('/auth/code', { email: leaver.email }).expect(204)
     await mailSettled()
 
@@ -68,7 +74,7 @@ describe('someone who used every feature, and then closed their account', () => 
 
   test('their id is left only where others still point at it, and their email\'s key only where it must follow them', async () => {
     expect(await collectionsHolding([leaver.id])).toEqual(['conversations', 'listings', 'messages', 'rateCounters', 'users'])
-    expect(await collectionsHolding([emailKeyOf(leaver.email)])).toEqual(['rateCounters', 'reports'])
+    expect(await collectionsHolding([emailKeyOf(leaver.email)])).toEqual(['auditEntries', 'rateCounters', 'reports', 'suspensions'])
   })
 
   test('the confirmation is their only mail left, and no other mail or log line mentions them', async () => {
@@ -105,11 +111,12 @@ describe('someone who used every feature, and then closed their account', () => 
     await server.guest.get(`/listings/${leaver.draft.id}`).expect(404)
   })
 
-  test('the same email starts a new, empty account', async () => {
+  test('the same email starts a new, empty account, with only the suspension carried over', async () => {
     const again = await server.signIn({ email: leaver.email })
     expect(again.id).not.toBe(leaver.id)
     const { body } = await again.get('/me/export').expect(200)
-    expect(body).toMatchObject({ profile: { displayName: null }, shortlist: [], alerts: [], blocks: [], reports: [], listings: [], conversations: [], messages: [] })
+    expect(body).toMatchObject({ profile: { displayName: null, status: 'suspended' }, shortlist: [], alerts: [], blocks: [], reports: [], listings: [], conversations: [], messages: [] })
+    await Promise.all([Suspension.deleteMany(), User.updateOne({ _id: again.id }, { status: 'active' })])
     expect((await again.get(`/listings/${others.home.id}`)).body).not.toHaveProperty('addressFull')
   })
 })

@@ -5,6 +5,7 @@ import { messageSchema } from '@latchkey/contract/schemas/messaging'
 import { blockSchema, reportSchema } from '@latchkey/contract/schemas/safety'
 import { userSchema } from '@latchkey/contract/schemas/users'
 import { eraseFromOutbox } from '@/mail/outbox'
+import { AuditEntry } from '@/models/AuditEntry'
 import { Block } from '@/models/Block'
 import { Closure } from '@/models/Closure'
 import { Conversation } from '@/models/Conversation'
@@ -83,6 +84,10 @@ export const RULES: ClosingRule[] = [
   {
     model: EnquiryRefusals,
     erase: ({ _id }) => EnquiryRefusals.updateMany({ userId: _id }, { $unset: { userId: 1 } }),
+  },
+  {
+    model: AuditEntry,
+    erase: ({ _id }) => AuditEntry.updateMany({ subjectId: _id }, { $unset: { subjectId: 1 } }),
   },
   {
     model: ShortlistItem,
