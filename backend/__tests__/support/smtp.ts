@@ -22,13 +22,16 @@ export const startSmtp = async () => {
         disabledCommands: ['STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 50,
-        onRcptTo: ({ address }, _session, done) => {
+        onRcptTo: async ({ address }, _session, done) => {
           smtp.asked.push(address)
-          const responseCode = smtp.refuse(address)
+          const responseCode = await smtp.refuse(address)
           done(responseCode && Object.assign(new Error('Refused'), { responseCode }))
         },
         onData: async (stream, _session, done) => {
-          const mail = await simpleParser(stream)
+          const mail = await simpleParser(stream).catch(() => undefined)
+          if (!mail) {
+            return
+          }
           await sleep(smtp.delayMs)
           smtp.received.push(mail)
           done()

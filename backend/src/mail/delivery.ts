@@ -3,6 +3,7 @@ import { createTransport, type SendMailOptions, type Transporter } from 'nodemai
 import { publicUrl, settings } from '@/config/settings'
 import { describeError, logger } from '@/logger'
 import { Mail, type StoredMail } from '@/models/Mail'
+import { withLastCheck } from './lastCheck'
 import { writeToOutbox } from './outbox'
 import { PRIORITY, unseal } from './queue'
 
@@ -77,7 +78,7 @@ export const sendDueMail = (): void => {
 export const startMailDelivery = (): (() => Promise<void>) => {
   smtp = settings.SMTP_URL === undefined
     ? undefined
-    : createTransport({ url: settings.SMTP_URL, pool: true, maxConnections: SENDERS, connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS })
+    : withLastCheck(createTransport({ url: settings.SMTP_URL, pool: true, maxConnections: SENDERS, connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS }))
   running = true
   const poll = setInterval(sendDueMail, POLL_MS)
   return async () => {
