@@ -18,4 +18,4 @@ const reachOf = (origin: Origin): number => {
 export const coversLessThanPlace = (origin: Origin, radius: Radius): boolean => radius > 0 && radius < reachOf(origin)
 
 /** Five miles, or "This area only" for a place that reaches beyond that. */
-export const defaultRadius = (origin: Origin): Radius => coversLessThanPlace(origin, USUAL_RADIUS) ? 0 : USUAL_RADIUS
+export const defaultRadius = (origin: Origin | undefined): Radius => origin && coversLessThanPlace(origin, USUAL_RADIUS) ? 0 : USUAL_RADIUS

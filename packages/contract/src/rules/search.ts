@@ -14,6 +14,8 @@ export interface Search extends SearchPlace { radiusMiles: Radius, filters: Filt
 /** A search as a link gives it: it may only name its place, and leave the radius to suit that. Every `Search` is one. */
 export type SearchTerms = Partial<Search> & Pick<Search, 'placeLabel' | 'filters' | 'sort'>
 
+export const namesPlace = ({ placeId, placeLabel, lat }: SearchTerms): boolean => Boolean(placeId || placeLabel) || lat !== undefined
+
 export const searchPlaceOf = ({ id, label, lat, lng, kind, bounds }: Place): SearchPlace => ({ placeId: id, placeLabel: label, lat, lng, kind, bounds })
 
 /** A search of a place, with the usual value for whatever is not given. */

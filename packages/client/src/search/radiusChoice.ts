@@ -1,0 +1,11 @@
+import { RADII, type Radius } from '@latchkey/contract/choices'
+import { radiusLabel } from '@latchkey/contract/lang/describeSearch'
+import { coversLessThanPlace } from '@latchkey/contract/rules/radius'
+import type { SearchPlace } from '@latchkey/contract/rules/search'
+import { searchWords } from './words'
+
+export const RADIUS_CHOICES = RADII.map((value) => ({ value, label: radiusLabel(value) }))
+
+/** Warns that a circle leaves out part of the place itself. */
+export const radiusHint = (place: SearchPlace | undefined, radius: Radius): string | undefined =>
+  place && coversLessThanPlace(place, radius) ? searchWords('coversLess', { place: place.placeLabel }) : undefined
