@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import fc from 'fast-check'
 import { WebSocket } from 'ws'
+import { createStore } from 'zustand'
 import { connect } from '@latchkey/client/messaging/connection'
 import { createSendQueue } from '@latchkey/client/messaging/sendQueue'
 import { withLatestPage, withMessages, withOlderPage } from '@latchkey/client/messaging/thread'
@@ -12,7 +13,6 @@ const server = useServer({ LATCHKEY_MESSAGES_PER_MINUTE: '100000' })
 
 /** A phone running the real client's socket, queue and thread, on a network that fails as it is told to. */
 const device = (user, id, name) => {
-  let stored = []
   let written = 0
   let line
   let caughtUp = Promise.resolve()
@@ -42,7 +42,8 @@ const device = (user, id, name) => {
     return socket
   }
 
-  const boot = () => {
+  const boot = (queued = []) => {
+    const store = createStore(() => ({ queued }))
     const backoff = () => 1
     const connection = connect({
       open,
@@ -59,28 +60,27 @@ const device = (user, id, name) => {
         }
       },
     })
-    const shelf = { read: async () => stored, write: async (items) => void (stored = items) }
-    const queue = createSendQueue({ shelf, backoff, deliver: connection.send, onVerdict: () => undefined })
-    return { connection, queue }
+    const queue = createSendQueue({ store, backoff, canSend: connection.isReady, deliver: connection.send, onVerdict: () => undefined })
+    return { connection, queue, store }
   }
 
   const phone = {
     user,
     thread: { messages: [], olderCursor: null, completeTo: '' },
     app: boot(),
-    write: async (mishap) => {
+    write: (mishap) => {
       mishaps.push(mishap)
       const body = `${name}${written++}`
-      await phone.app.queue.add({ conversationId: id, body, clientId: body })
+      phone.app.queue.add({ conversationId: id, body, clientId: body })
       return body
     },
     drop: () => line.terminate(),
-    stop: () => Object.values(phone.app).forEach((part) => part.stop()),
+    stop: () => phone.app.connection.stop(),
     kill: () => {
       phone.stop()
-      phone.app = boot()
+      phone.app = boot(phone.app.store.getState().queued)
     },
-    drained: () => eventually(() => expect([stored, phone.app.queue.store.getState()]).toEqual([[], []])),
+    drained: () => eventually(() => expect(phone.app.store.getState().queued).toEqual([])),
     /** What the user sees on scrolling to the top. */
     shown: async () => {
       await caughtUp
@@ -116,7 +116,7 @@ test('whatever the network does, each message arrives once and in order, or neve
         const phone = devices[who]
         const { user } = phone
         if (act === 'write' && blocker !== user) {
-          const body = await phone.write(mishap)
+          const body = phone.write(mishap)
           sees.get(user).push(body)
           if (!blocker) {
             sees.get(otherThan(user)).push(body)

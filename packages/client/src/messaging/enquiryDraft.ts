@@ -3,11 +3,9 @@ import { answerField, checkAnswers, choicesOf, ENQUIRY_LIMITS } from '@latchkey/
 import { checkInput, type Checked } from '@latchkey/contract/schemas/checkInput'
 import type { Listing, Question } from '@latchkey/contract/schemas/listingViews'
 import { enquiryInputSchema, type EnquiryInput } from '@latchkey/contract/schemas/messaging'
+import type { Draft } from './drafts'
 import { answerLabel } from './timeline'
 import { enquiryWords as words } from './words'
-
-/** The enquiry form as typed, under the names that the server gives its faults. A field that was not touched is absent. */
-export type EnquiryDraft = Partial<Record<string, string>>
 
 export interface Choice { value: string, label: string }
 
@@ -20,7 +18,7 @@ export const choicesFor = (question: Question): Choice[] => toChoices(choicesOf(
 export const questionLabel = ({ text, required }: Question): string => required ? words('required', { question: text }) : text
 
 /** Checks the form by the server's own rules, and words the faults for its fields. */
-export const readEnquiry = (draft: EnquiryDraft, { id, questions }: Pick<Listing, 'id' | 'questions'>, clientId: string): Checked<EnquiryInput> => {
+export const readEnquiry = (draft: Draft, { id, questions }: Pick<Listing, 'id' | 'questions'>, clientId: string): Checked<EnquiryInput> => {
   const answers = questions.map((question) => ({ questionId: question.id, value: draft[answerField(question.id)] ?? '' }))
   const answered = checkAnswers(questions, answers)
   const input = checkInput(enquiryInputSchema, {

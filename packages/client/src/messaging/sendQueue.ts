@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { StoreApi } from 'zustand'
 import type { MessageStatus, Outgoing } from '@latchkey/contract/schemas/socket'
 import { backoffMs } from './backoff'
 
@@ -8,8 +8,9 @@ export interface Queued extends Outgoing {
 }
 
 export interface SendQueueOptions {
-  /** Where the queue outlives the app. It must be this account's own. */
-  shelf: { read: () => Promise<Queued[]>, write: (items: Queued[]) => Promise<void> }
+  /** Oldest first. It should outlive the app. */
+  store: StoreApi<{ queued: Queued[] }>
+  canSend: () => boolean
   /** Gives the server's verdict, or rejects if none came. */
   deliver: (message: Outgoing) => Promise<MessageStatus>
   onVerdict: (message: Outgoing, status: MessageStatus) => void
@@ -17,66 +18,42 @@ export interface SendQueueOptions {
 }
 
 export interface SendQueue {
-  store: StoreApi<Queued[]>
-  /** @returns once the message is safely stored on the device. */
-  add: (message: Outgoing) => Promise<void>
+  add: (message: Outgoing) => void
   retry: (conversationId: string) => void
   discard: (clientId: string) => void
-  /** The network is back, so do not wait for the next try. */
+  /** Sends what is waiting now, and not at the next try. */
   flush: () => void
-  stop: () => void
 }
-
-type Edit = (items: Queued[]) => Queued[]
-
-const without = (clientId: string): Edit => (items) => items.filter((item) => item.clientId !== clientId)
-
-const marked = (conversationId: string, failure: string | undefined): Edit => (items) =>
-  items.map((item) => item.conversationId === conversationId ? { ...item, failure } : item)
 
 /**
  * Sends messages once and in the order of writing, whatever the network does. Only a conversation's oldest message
  * is ever on its way, and one that is refused fails those behind it, so nothing overtakes it.
  */
-export const createSendQueue = ({ shelf, deliver, onVerdict, backoff = backoffMs }: SendQueueOptions): SendQueue => {
-  const store = createStore<Queued[]>(() => [])
+export const createSendQueue = ({ store, canSend, deliver, onVerdict, backoff = backoffMs }: SendQueueOptions): SendQueue => {
   const sending = new Set<string>()
-  let loaded = false
-  let stopped = false
   let failures = 0
   let nextTry: ReturnType<typeof setTimeout> | undefined
 
-  let saved = shelf.read().catch(() => []).then((earlier) => {
-    store.setState((items) => [...earlier, ...items], true)
-    loaded = true
-    flush()
-  })
-
-  const edit = (change: Edit): Promise<void> => {
-    store.setState(change, true)
-    // The change is applied to what is stored, not copied over it, since another tab may have messages there.
-    // If the device cannot store it, it is still sent from memory.
-    return saved = saved.then(async () => {
-      const items = change(await shelf.read())
-      await (stopped || shelf.write(items))
-    }).catch(() => undefined)
-  }
+  const edit = (change: (queued: Queued[]) => Queued[]): void => store.setState(({ queued }) => ({ queued: change(queued) }))
+  const discard = (clientId: string): void => edit((queued) => queued.filter((item) => item.clientId !== clientId))
+  const mark = (conversationId: string, failure: string | undefined): void =>
+    edit((queued) => queued.map((item) => item.conversationId === conversationId ? { ...item, failure } : item))
+  const oldestOf = (conversationId: string): Queued | undefined => store.getState().queued.find((item) => item.conversationId === conversationId)
 
   const drain = async (conversationId: string): Promise<void> => {
     sending.add(conversationId)
     try {
-      const oldest = (): Queued | undefined => store.getState().find((item) => item.conversationId === conversationId)
-      for (let next = oldest(); next && next.failure === undefined; next = oldest()) {
+      for (let next = oldestOf(conversationId); next && next.failure === undefined && canSend(); next = oldestOf(conversationId)) {
         const status = await deliver(next)
-        if (stopped) {
-          return
-        }
         failures = 0
-        onVerdict(next, status)
-        void edit(status.status === 'sent' ? without(next.clientId) : marked(conversationId, status.message))
+        // Meanwhile another tab may have sent it, or signing out may have wiped it.
+        if (oldestOf(conversationId)?.clientId === next.clientId) {
+          onVerdict(next, status)
+          void (status.status === 'sent' ? discard(next.clientId) : mark(conversationId, status.message))
+        }
       }
     } catch {
-      nextTry ??= stopped ? undefined : setTimeout(flush, backoff(failures++))
+      nextTry ??= setTimeout(flush, backoff(failures++))
     } finally {
       sending.delete(conversationId)
     }
@@ -85,7 +62,7 @@ export const createSendQueue = ({ shelf, deliver, onVerdict, backoff = backoffMs
   const flush = (): void => {
     clearTimeout(nextTry)
     nextTry = undefined
-    for (const { conversationId } of loaded && !stopped ? store.getState() : []) {
+    for (const { conversationId } of store.getState().queued) {
       if (!sending.has(conversationId)) {
         void drain(conversationId)
       }
@@ -93,23 +70,14 @@ export const createSendQueue = ({ shelf, deliver, onVerdict, backoff = backoffMs
   }
 
   const retry = (conversationId: string): void => {
-    void edit(marked(conversationId, undefined))
+    mark(conversationId, undefined)
     flush()
   }
 
-  return {
-    store,
-    add: (message) => {
-      const stored = edit((items) => [...items, message])
-      retry(message.conversationId)
-      return stored
-    },
-    retry,
-    discard: (clientId) => void edit(without(clientId)),
-    flush,
-    stop: () => {
-      stopped = true
-      clearTimeout(nextTry)
-    },
+  const add = (message: Outgoing): void => {
+    edit((queued) => [...queued, message])
+    retry(message.conversationId)
   }
+
+  return { add, retry, discard, flush }
 }
