@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import type { Map as LeafletMap } from 'leaflet'
 import { Circle, Rectangle, useMap, useMapEvents } from 'react-leaflet'
-import { pinText } from '@latchkey/client/map/groupPins'
+import { PIN_ROOM, pinText } from '@latchkey/client/map/groupPins'
 import type { ResultsMapProps } from '@latchkey/client/map/props'
 import { isChosen, METRES_A_MILE, useVisiblePins, type MapView } from '@latchkey/client/map/visiblePins'
 import { mapWords } from '@latchkey/client/map/words'
@@ -18,7 +18,11 @@ const viewOf = (map: LeafletMap): MapView => {
 const Pins = ({ pins, chosen, onChoose }: ResultsMapProps): ReactElement[] => {
   const map = useMap()
   const [view, setView] = useState(() => viewOf(map))
-  useMapEvents({ moveend: () => setView(viewOf(map)) })
+  useMapEvents({
+    moveend: () => setView(viewOf(map)),
+    // The list of its homes takes some of the map's room.
+    resize: () => chosen && map.panInside(chosen, { padding: [PIN_ROOM, PIN_ROOM], animate: false }),
+  })
   return useVisiblePins(pins, view).map((group) => (
     <ButtonMarker key={group.key} at={group} className="map-pin" aria-label={mapWords('pin', { count: group.count })} aria-pressed={isChosen(group, chosen)} onClick={() => onChoose(group)}>
       <span>{pinText(group.count)}</span>
