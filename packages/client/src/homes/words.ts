@@ -1,0 +1,73 @@
+import { defineWords } from '@latchkey/contract/lang/defineWords'
+
+export const homeWords = defineWords({
+  pageTitle: 'Home to rent',
+  pageTitleIn: 'Home to rent in %{area}',
+  enquire: 'Enquire',
+  openConversation: 'Open conversation',
+  edit: 'Edit listing',
+  share: 'Share',
+  report: 'Report',
+  noFees: 'Deal direct, with no fees.',
+  listedBy: 'Listed by %{name}',
+  listedOn: '%{advertiser} · Listed %{date}',
+  deposit: 'Deposit',
+  noDeposit: 'None',
+  availableFrom: 'Available from',
+  now: 'Now',
+  petsAllowed: 'Pets allowed',
+  noPets: 'No pets',
+  studentsSuitable: 'Suits students',
+  description: 'About this home',
+  features: 'Features',
+  inclusions: 'Included in the rent',
+  nothingIncluded: 'Nothing is listed as included.',
+  material: 'Material information',
+  rates: 'Domestic rates',
+  registration: 'Landlord registration number',
+  location: 'Location',
+  approximate: 'The circle shows the area, and is not centred on the home.',
+  masked: 'Words shown as %{marker} would give away the address.',
+  demoTitle: 'Demo home',
+  demo: 'This is demo data. The home, its address and its landlord do not exist.',
+  gone: 'This home has been let or taken off the market.',
+  withheld: 'This home can no longer be viewed.',
+  missingTitle: 'We couldn\'t find this home',
+  missing: 'The link may be wrong, or the listing may have been removed.',
+  ownTitle: 'This is your listing',
+  own: 'You see its address and your own words. Renters see them only once they have enquired.',
+  draftTitle: 'Draft',
+  draft: 'Only you can see this until you publish it.',
+  hiddenTitle: 'Hidden by our team',
+  hidden: 'Renters see only "No longer available".',
+  strangerTitle: 'This is what a stranger sees',
+  stranger: 'Your address, and any words that would give it away, are hidden.',
+  seeAsStranger: 'See it as a stranger does',
+  seeAsOwner: 'Back to your own view',
+})
+
+export const galleryWords = defineWords({
+  gallery: 'Photos',
+  photo: 'Photo %{number} of %{total}',
+  position: '%{number} / %{total}',
+  show: 'Show photo %{number}',
+  enlarge: 'View photos full screen',
+  previous: 'Previous photo',
+  next: 'Next photo',
+})
+
+export const addressWords = defineWords({
+  pending: 'The full address appears when you send an enquiry',
+  title: 'Full address',
+  copy: 'Copy address',
+  copied: 'Address copied',
+  copyFailed: 'We couldn\'t copy that. Select the text and copy it yourself.',
+})
+
+export const shareWords = defineWords({
+  title: 'Share this home',
+  hint: 'The link opens the public page, which never shows the address.',
+  copy: 'Copy link',
+  copied: 'Link copied. It does not include the address.',
+  send: 'Send with another app',
+})
