@@ -1,7 +1,7 @@
 import { lazy, Suspense, useEffect, useRef, useState, type ComponentType, type CSSProperties, type ReactElement, type ReactNode } from 'react'
 import { mapWords } from '@latchkey/client/map/words'
 
-const FRAME: CSSProperties = { position: 'relative', isolation: 'isolate', overflow: 'hidden', background: '#eef2e4', borderRadius: 'inherit' }
+const FRAME: CSSProperties = { position: 'relative', isolation: 'isolate', overflow: 'hidden', background: '#f1efe9', borderRadius: 'inherit' }
 const NOTICE: CSSProperties = { display: 'grid', placeItems: 'center', height: '100%', margin: 0, padding: '0 16px', color: '#333', textAlign: 'center', fontFamily: 'system-ui, sans-serif' }
 
 const Failed = (): ReactElement => <p role="status" style={NOTICE}>{mapWords('failed')}</p>

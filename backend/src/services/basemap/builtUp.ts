@@ -4,7 +4,7 @@ import { cellAt, Density, pointOfCell } from './density'
 import { outline, UNITS_A_PIXEL, type Layer } from './tile'
 
 /** Postcodes to a cell at which each shade starts: outskirts, streets, and town centres. */
-const SHADES = [{ from: 2.5, colour: '#e9e5dd' }, { from: 8.5, colour: '#e0d9cf' }, { from: 21.5, colour: '#dbcdbb' }]
+const SHADES = [{ from: 2.5, colour: '#f1efe9' }, { from: 8.5, colour: '#e9e6e0' }, { from: 21.5, colour: '#ecdfc9' }]
 
 /** At this zoom one cell is four pixels wide. Further out, cells are merged to stay that size. */
 const ZOOM_OF_SINGLE_CELLS = 10

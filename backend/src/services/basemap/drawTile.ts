@@ -6,7 +6,7 @@ import { loadLabels } from './labels'
 import { loadLand } from './land'
 import { UNITS_A_PIXEL, type Layer, type Tile } from './tile'
 
-const WATER = '#b9d9ec'
+const WATER = '#a9d3ec'
 const KEPT_BYTES = 16 * 1024 * 1024
 
 interface Atlas { version: string, land: Layer, builtUp: Layer, labels: Layer, drawn: LRUCache<string, Buffer> }

@@ -5,11 +5,11 @@ import { MAP_ZOOM, TILE_PIXELS } from '@latchkey/contract/rules/mapProjection'
 import { shippedPath } from '@/config/paths'
 import { outline, UNITS_A_PIXEL, type Layer } from './tile'
 
-const COLOURS = { abroad: '#ededea', home: '#eef2e4' }
+const COLOURS = { abroad: '#ededea', home: '#dcebd0' }
 
 const EXTENT = TILE_PIXELS * UNITS_A_PIXEL
 
-/** The coast, with its lakes and tidal rivers. */
+/** The coast, with the larger lakes and the Thames. */
 export const loadLand = (): Layer => {
   const land: Record<keyof typeof COLOURS, Position[][][]> = JSON.parse(readFileSync(shippedPath('backend/assets/map/land.json'), 'utf8'))
   const index = geojsonvt({

@@ -3,7 +3,7 @@
   --map-ink: #1a1a1a;
   --map-chosen: #f7b644;
   height: 100%;
-  background: #eef2e4;
+  background: #f1efe9;
   font-family: system-ui, sans-serif;
   outline-offset: -3px;
 }
