@@ -1,0 +1,69 @@
+import InboxOutlined from '@mui/icons-material/InboxOutlined'
+import { DataGrid, type GridColDef, type GridValidRowModel } from '@mui/x-data-grid'
+import type { UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { messageOf } from '@latchkey/client/api/ApiError'
+import { platform } from '@latchkey/client/platform'
+import { LIMITS } from '@latchkey/contract/limits'
+import { Loadable } from '@latchkey/web-ui/Loadable'
+import { Notice } from '@latchkey/web-ui/Notice'
+import { words } from '@/lang/words'
+
+interface TableProps<Item extends GridValidRowModel> {
+  label: string
+  list: UseInfiniteQueryResult<Item[]>
+  columns: GridColDef<Item>[]
+  empty: string
+  emptyHint?: string
+  idOf?: (item: Item) => string
+}
+
+const { pageSize } = LIMITS
+
+/** A list of the API, a page at a time and in the server's order. */
+export const Table = <Item extends GridValidRowModel>({ label, list, columns, empty, emptyHint, idOf }: TableProps<Item>): ReactElement => {
+  const [wanted, setWanted] = useState(0)
+  const turnTo = async (page: number, loaded: number): Promise<void> => {
+    const error = page * pageSize >= loaded && (await list.fetchNextPage()).error
+    if (error) {
+      platform.notify(messageOf(error), 'error')
+    } else {
+      setWanted(page)
+    }
+  }
+  return (
+    <Loadable query={list}>
+      {(items) => {
+        if (items.length === 0) {
+          return <Notice icon={<InboxOutlined />} title={empty} hint={emptyHint} />
+        }
+        const page = Math.min(wanted, Math.ceil(items.length / pageSize) - 1)
+        const rows = items.slice(page * pageSize, (page + 1) * pageSize)
+        return (
+          <DataGrid
+            aria-label={label}
+            rows={rows}
+            columns={columns}
+            getRowId={idOf}
+            getRowHeight={() => 'auto'}
+            autoHeight
+            loading={list.isFetchingNextPage}
+            paginationMode="server"
+            paginationModel={{ page, pageSize }}
+            onPaginationModelChange={(model) => void turnTo(model.page, items.length)}
+            pageSizeOptions={[pageSize]}
+            rowCount={items.length + (list.hasNextPage ? 1 : 0)}
+            hideFooter={items.length <= pageSize && !list.hasNextPage}
+            localeText={{ paginationDisplayedRows: ({ from }) => words('rows', { from, to: from + rows.length - 1 }) }}
+            disableColumnMenu
+            disableColumnSorting
+            disableColumnResize
+            disableRowSelectionOnClick
+            disableVirtualization
+            sx={{ 'fontSize': '0.9375rem', '& .MuiDataGrid-cell': { display: 'flex', alignItems: 'center', minHeight: 52, py: 0.5 }, '& .MuiDataGrid-columnHeaderTitle': { fontWeight: 700 } }}
+          />
+        )
+      }}
+    </Loadable>
+  )
+}

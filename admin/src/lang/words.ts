@@ -1,0 +1,122 @@
+import { defineWords } from '@latchkey/contract/lang/defineWords'
+import type { AuditAction } from '@latchkey/contract/rules/moderation'
+
+export const words = defineWords({
+  backOffice: 'Back office',
+  signInTitle: 'Sign in to the back office',
+  notModeratorTitle: 'This is for moderators',
+  notModerator: '%{email} cannot use the back office. Whoever runs this site can make you a moderator.',
+  noPage: 'There is no such page',
+  rows: '%{from} to %{to}',
+
+  reports: 'Reports',
+  noReports: 'No reports here',
+  noReportsHint: 'What renters and landlords report arrives under Open.',
+  listing: 'Listing',
+  conversation: 'Conversation',
+  untitled: 'Removed listing',
+  about: 'About',
+  reason: 'Reason',
+  status: 'Status',
+  received: 'Received',
+  reportTitle: 'Report: %{reason}',
+  reporter: 'Reported by',
+  reported: 'Person reported',
+  details: 'Details',
+  noDetails: 'None given',
+  whenReported: 'The listing\'s words when it was reported',
+  earlier: 'Show earlier messages',
+  renter: 'Renter',
+  landlord: 'Landlord',
+  system: 'Notice',
+  undelivered: 'Not delivered: blocked',
+  maskedHint: 'Addresses and postcodes are shown as [hidden].',
+
+  find: 'Find',
+  findLabel: 'Email address, link to a home, or id',
+  findHint: 'An email must be exact. An id can be a listing\'s or a person\'s.',
+  findUnread: 'Enter an email address, a link to a home or a 24-character id.',
+
+  title: 'Title',
+  area: 'Area',
+  rent: 'Rent',
+  deposit: 'Deposit',
+  owner: 'Owner',
+  home: 'Home',
+  photo: 'Photo %{number}',
+  features: 'Features',
+  inclusions: 'Included',
+  questions: 'Questions',
+  listings: 'Listings',
+  noListings: 'No published listings',
+
+  unnamed: 'No name (…%{ending})',
+  formerUser: 'Former user (…%{ending})',
+  operator: 'Command line',
+  active: 'Active',
+  closed: 'Closed',
+  suspended: 'Suspended',
+  moderator: 'Moderator',
+  marked: 'Marked',
+  joined: 'Joined',
+  openReports: 'Unsettled reports',
+  suspensionReason: 'Suspended because',
+
+  marks: 'Marked accounts',
+  marksHint: 'An enquiry reveals a home\'s address. These people keep reaching the enquiry limit, so they may be gathering addresses.',
+  noMarks: 'Nobody is marked',
+  person: 'Person',
+  refusals: 'Refused enquiries',
+  lastRefusal: 'Latest',
+
+  audit: 'Audit log',
+  history: 'History',
+  noHistory: 'Nothing has been done yet',
+  when: 'When',
+  action: 'Action',
+  by: 'By',
+  report: 'Report',
+  concerns: 'Concerns',
+  alsoSettles: 'This report will be marked as actioned.',
+  emailedReason: 'They will read this, so do not say who reported them.',
+  loggedReason: 'Only moderators will read this.',
+})
+
+/** The actions that are taken in the back office, and not on the command line. */
+export type Deed = Exclude<AuditAction, 'addModerator' | 'removeModerator'>
+
+export const deedLabel = defineWords<Deed>({
+  hideListing: 'Hide listing',
+  restoreListing: 'Restore listing',
+  suspend: 'Suspend',
+  reinstate: 'Reinstate',
+  clearMark: 'Clear mark',
+  reopenReport: 'Reopen',
+  reviewReport: 'Start reviewing',
+  actionReport: 'Mark as actioned',
+  dismissReport: 'Dismiss',
+})
+
+export const deedEffect = defineWords<Exclude<Deed, 'reopenReport' | 'reviewReport'>>({
+  hideListing: 'It leaves search at once, and its owner is emailed. Only a moderator can restore it.',
+  restoreListing: 'It goes back to the status that it had, and its owner is emailed.',
+  suspend: 'Their listings are hidden and they are shut out at once, in this account and any new one with the same email. They are emailed, unless they have left.',
+  reinstate: 'Their account and listings work again, and they are emailed.',
+  clearMark: 'They leave the list of marked accounts, and are not told.',
+  actionReport: 'The reporter sees that the report was actioned. Nothing else changes.',
+  dismissReport: 'The reporter sees that the report was dismissed.',
+})
+
+export const deedDone = defineWords<AuditAction>({
+  hideListing: 'Listing hidden',
+  restoreListing: 'Listing restored',
+  suspend: 'Person suspended',
+  reinstate: 'Person reinstated',
+  clearMark: 'Mark cleared',
+  reopenReport: 'Report reopened',
+  reviewReport: 'Review started',
+  actionReport: 'Report actioned',
+  dismissReport: 'Report dismissed',
+  addModerator: 'Moderator added',
+  removeModerator: 'Moderator removed',
+})
