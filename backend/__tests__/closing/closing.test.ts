@@ -38,12 +38,13 @@ test('every token and code stops working, and says why', async () => {
   await server.guest.post('/auth/verify', { email: phone.email, code }).expect(401)
 })
 
-test('a cookie session closes only from our own pages, and loses its cookie', async () => {
+test('a cookie session closes only from our own pages, and loses its cookie on hearing why', async () => {
   const email = newEmail()
   const browser = supertest.agent(server.url)
   await browser.post('/api/auth/verify').set('Origin', server.url).send({ email, code: await askCode(email), cookie: true }).expect(200)
   await browser.delete('/api/account').set('Origin', 'https://elsewhere.example').expect(403)
-  await browser.delete('/api/account').set('Origin', server.url).expect(204).expect('Set-Cookie', /^latchkey=;/)
+  await browser.delete('/api/account').set('Origin', server.url).expect(204)
+  expect((await browser.get('/api/me').expect(401).expect('Set-Cookie', /^latchkey=;/)).body.code).toBe('account_closed')
 })
 
 test('closing twice at once closes once, with one confirmation', async () => {

@@ -1,7 +1,6 @@
 import { pipeline } from 'node:stream/promises'
 import type { accountRoutes } from '@latchkey/contract/routes/accountRoutes'
 import { exportFileName } from '@latchkey/contract/rules/exportName'
-import { clearSessionCookie } from '@/middlewares/credentials'
 import type { Controller } from '@/routes/controller'
 import { listDevices, signOutDevice } from '@/services/accounts/devices'
 import { updateProfile } from '@/services/accounts/profile'
@@ -23,8 +22,6 @@ export const accountController: Controller<typeof accountRoutes> = {
   'DELETE /me/sessions/:id': ({ caller, params }) => signOutDevice(caller, params.id),
   'GET /me/export': ({ caller, response }) => pipeline(exportData(caller), response.attachment(exportFileName())).catch(unlessCancelled),
   'GET /account/closure': ({ caller }) => countForClosing(caller.user),
-  'DELETE /account': async ({ caller, request, response }) => {
-    await closeAccount(caller.user._id)
-    clearSessionCookie(request, response)
-  },
+  // A browser keeps its dead cookie for one more call, which is how it learns of the closing if this reply is lost.
+  'DELETE /account': ({ caller }) => closeAccount(caller.user._id),
 }

@@ -4,4 +4,12 @@ export const RETENTION = {
   settledReportDays: 90,
   /** A device that goes unused for this long is signed out. */
   idleSessionDays: 90,
+  /** An entry in the log of what moderators did. */
+  auditDays: 365,
+  /** The note that someone keeps reaching the enquiry limit, after they last did. */
+  enquiryMarkDays: 30,
+  /** An upload that no listing shows: long enough to come back to a half-filled form. */
+  unusedPhotoDays: 30,
+  /** An email that the mail server has not taken. */
+  unsentMailDays: 3,
 } as const

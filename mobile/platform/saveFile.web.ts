@@ -1,0 +1,1 @@
+export { saveInBrowser as saveFile } from '@latchkey/client/account/saveInBrowser'
