@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react'
 import { startClient } from '@latchkey/client/startClient'
 import { startHearts } from '@latchkey/client/shortlist/hearts'
+import { Messaging } from '@/components/messaging/Messaging'
 import { Providers } from '@/components/Providers'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { appPlatform } from '@/platform/appPlatform'
@@ -19,5 +20,5 @@ let started: Promise<void> | undefined
 export const App = (): ReactElement | null => {
   const [ready, setReady] = useState(false)
   useEffect(() => void (started ??= start()).then(() => setReady(true)), [])
-  return ready ? <Providers><RootNavigator /></Providers> : null
+  return ready ? <Providers><RootNavigator /><Messaging /></Providers> : null
 }

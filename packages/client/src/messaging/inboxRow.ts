@@ -1,4 +1,4 @@
-import { formatDate, ukToday } from '@latchkey/contract/lang/format'
+import { formatDate, formatMonthlyRent, ukToday } from '@latchkey/contract/lang/format'
 import { messages } from '@latchkey/contract/lang/messages'
 import type { Conversation, ConversationSummary } from '@latchkey/contract/schemas/messaging'
 import { formatClock, nameDay } from './timeline'
@@ -8,6 +8,8 @@ import { inboxWords } from './words'
 export interface Subject {
   title: string
   photoUrl?: string
+  /** The rent and the area. */
+  facts?: string
   /** "No longer available", where the title does not already say so. */
   notice?: string
 }
@@ -27,6 +29,7 @@ export const subjectOf = (listing: (ConversationSummary | Conversation)['listing
   : {
       title: listing.title,
       photoUrl: ('photo' in listing ? listing.photo : listing.photos[0])?.url,
+      facts: `${formatMonthlyRent(listing.rentPcm)} · ${listing.approxArea}`,
       notice: listing.available ? undefined : messages('noLongerAvailable'),
     }
 

@@ -18,8 +18,7 @@ export interface EnquiryField { value: string, onChange: (value: string) => void
 export interface EnquiryForm {
   /** `name` is the field's name on the server, such as `body` or `answerField(id)`. */
   field: (name: string) => EnquiryField
-  /** @returns false if a field needs attention first. */
-  send: () => boolean
+  send: () => void
   sending: boolean
   /** Why it has not gone, to show beside the button. */
   failure?: string
@@ -58,7 +57,6 @@ export const useEnquiry = (listing: Listing): EnquiryForm => {
       if (checked.ok) {
         enquiry.mutate(checked.value)
       }
-      return checked.ok
     },
     sending: enquiry.isPending,
     failure: count > 0 ? words('fix', { count }) : refusal?.status === 400 ? words('changed') : refusal?.message,

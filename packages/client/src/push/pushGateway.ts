@@ -1,3 +1,6 @@
+import { nanoid } from 'nanoid'
+import { createDeviceStore } from '../device/deviceStore'
+
 /** It quotes nothing that anyone wrote, since a message might give an address to a locked screen. */
 export interface PushMessage { conversationId: string }
 
@@ -15,12 +18,17 @@ export interface LocalPushGateway extends PushGateway {
   emit: (message: PushMessage) => void
 }
 
+const useLocalToken = createDeviceStore('pushToken', { token: '' })
+
 /** The gateway with no vendor behind it: its token is made up, and its events are raised on the device itself. */
-export const createLocalPushGateway = (device: { requestPermission: () => Promise<boolean>, id: () => Promise<string> }): LocalPushGateway => {
+export const createLocalPushGateway = (requestPermission: PushGateway['requestPermission']): LocalPushGateway => {
   const listeners = new Set<(message: PushMessage) => void>()
   return {
-    requestPermission: device.requestPermission,
-    getToken: async () => `local:${await device.id()}`,
+    requestPermission,
+    getToken: async () => {
+      useLocalToken.setState(({ token }) => ({ token: token || `local:${nanoid()}` }))
+      return useLocalToken.getState().token
+    },
     onMessage: (listener) => {
       listeners.add(listener)
       return () => void listeners.delete(listener)
