@@ -9,6 +9,7 @@ import winston from 'winston'
 import { applySettings, listeningUrl } from '@/config/settings'
 import { logger } from '@/logger'
 import { startServer } from '@/server'
+import { shardCollections } from '@/setup/database/sharding'
 import { callerAt, signInAt } from './callers'
 import { readOutbox } from './outbox'
 import { ROOMY_LIMITS } from './processes'
@@ -56,6 +57,9 @@ export const useServer = (given = {}, { schedule = false } = {}) => {
     const write = process.stdout.write.bind(process.stdout)
     jest.spyOn(process.stdout, 'write').mockImplementation((chunk, ...rest) => String(chunk).startsWith('Mail to ') || write(chunk, ...rest))
     running = await startServer({ schedule })
+    if (process.env.TEST_SHARDED) {
+      await shardCollections()
+    }
     Object.assign(server, { url: listeningUrl(), dataDir: install.env.LATCHKEY_DATA_DIR, env: install.env, guest: callerAt(listeningUrl()) })
   }, 180_000)
 

@@ -2,12 +2,14 @@ import mongoose from 'mongoose'
 import { settings } from '@/config/settings'
 import { connectDatabase, disconnectDatabase } from '@/database/connection'
 import { loadSecret } from '@/database/secret'
+import { requireWholeRestore } from '@/setup/backup/restoreMark'
 import { migrate } from '@/setup/migrations/migrate'
 import { createTeardown, type Stop } from '@/setup/teardown'
 import { joinPrivateDatabase } from './privateDatabase'
 
 /** Brings the data up to this release, and builds the indexes of every model that has been loaded. */
 export const prepareDatabase = async (): Promise<void> => {
+  await requireWholeRestore()
   await migrate()
   await Promise.all(Object.values(mongoose.models).map(async (model) => {
     await model.createCollection()
