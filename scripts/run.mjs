@@ -43,6 +43,9 @@ if (task === 'start' || (task === 'cli' && rest[0] === 'start')) {
 } else if (task === 'stand-in') {
   runTask('build')
   await become('stand-in')
-} else if (task !== 'install') {
+} else if (task === 'dev' || task === 'phone') {
+  process.argv.splice(2, 1)
+  await (await import('tsx/esm/api')).tsImport(`./${task}.ts`, import.meta.url)
+} else {
   runTask(task, ...rest)
 }
