@@ -8,6 +8,7 @@ import { observeRequests } from '@/middlewares/observeRequests'
 import { securityHeaders } from '@/middlewares/securityHeaders'
 import { sites } from '@/middlewares/sites'
 import { apiRouter } from '@/routes/apiRouter'
+import { appLinksRouter } from '@/routes/appLinksRouter'
 import { photoRouter } from '@/routes/photoRouter'
 
 /** A reply that fits a few packets is sent sooner than it is compressed. */
@@ -19,6 +20,7 @@ export const createApp = (beforeApi: RequestHandler[] = []): Express => express(
   .use(observeRequests, securityHeaders(), limitRequests(), compression({ threshold: COMPRESS_ABOVE }))
   .use('/api', cookieParser(), beforeApi, apiRouter())
   .use('/photos', photoRouter())
+  .use('/.well-known', appLinksRouter())
   .use(sites())
   .use(() => {
     throw notFound()

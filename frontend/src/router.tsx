@@ -29,7 +29,6 @@ export const router = createBrowserRouter([{
           { path: '/my-listings', lazy: lazyPage(() => import('@/pages/MyListingsPage')) },
           { path: '/my-listings/new', lazy: lazyPage(() => import('@/pages/ListingFormPage')) },
           { path: '/my-listings/:id/edit', lazy: lazyPage(() => import('@/pages/ListingFormPage')) },
-          { path: '/my-listings/:id/preview', lazy: lazyPage(() => import('@/pages/ListingPreviewPage')) },
         ],
       },
       { path: '*', lazy: lazyPage(() => import('@/pages/NotFoundPage')) },

@@ -1,6 +1,6 @@
 import path from 'node:path'
 import * as z from 'zod'
-import { PRODUCT_NAME } from '@latchkey/contract/product'
+import { DEFAULT_APP_ID, PRODUCT_NAME } from '@latchkey/contract/product'
 import { checkInput } from '@latchkey/contract/schemas/checkInput'
 import { OperatorError } from '@/errors'
 
@@ -18,6 +18,7 @@ export const settingsSchema = z.object({
   PORT: whole(4000, 0, 65_535),
   PUBLIC_URL: url(/^https?$/, 'https://homes.example')
     .refine((value) => !value || !URL.canParse(value) || new URL(value).pathname === '/', 'This must have no path.'),
+  OPERATOR: z.string().max(300).optional(),
   LOCAL_URL: url(/^http$/, 'http://192.168.1.20:4000'),
   DATA_DIR: z.string().default('./data'),
   DB_URI: z.string().regex(/^mongodb(\+srv)?:\/\/./, 'This must start with mongodb:// or mongodb+srv://.').optional(),
@@ -28,6 +29,9 @@ export const settingsSchema = z.object({
   TRUSTED_PROXIES: z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], 'This must be an address, a range or "loopback".'))).default([]),
   METRICS_PORT: z.coerce.number().pipe(z.int().min(1).max(65_535)).optional(),
+  APP_ID: z.string().regex(/^[\w.-]+$/, 'This must be like com.example.homes.').default(DEFAULT_APP_ID),
+  APPLE_TEAM_ID: z.string().regex(/^[A-Z0-9]{10}$/, 'This must be ten capital letters and digits.').optional(),
+  ANDROID_FINGERPRINT: z.string().toUpperCase().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'This must be a SHA-256 fingerprint, like AB:CD:….').optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),
   MAX_BODY_BYTES: whole(256 * KB),
   MAX_FRAME_BYTES: whole(16 * KB),

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns'
 import { CompactEncrypt, compactDecrypt } from 'jose'
+import { RETENTION } from '@latchkey/contract/rules/retention'
 import { emailKeyOf, keyFor } from '@/database/secret'
 import { Mail, type StoredMail } from '@/models/Mail'
 
@@ -16,8 +17,6 @@ export const PRIORITY = { code: 0, notice: 1, alert: 2 } as const
 
 export interface Posting { priority?: keyof typeof PRIORITY, expiresAt?: Date }
 
-const KEEP_TRYING_DAYS = 3
-
 const seal = (letter: Letter): Promise<string> =>
   new CompactEncrypt(Buffer.from(JSON.stringify(letter))).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(keyFor('mail'))
 
@@ -25,7 +24,7 @@ export const unseal = async (mail: StoredMail): Promise<Letter> =>
   JSON.parse(Buffer.from((await compactDecrypt(mail.sealed, keyFor('mail'))).plaintext).toString())
 
 /** Queues letters durably. Inside a transaction, they go only if it commits. */
-export const queueMail = async (letters: Letter[], { priority = 'notice', expiresAt = addDays(new Date(), KEEP_TRYING_DAYS) }: Posting = {}): Promise<void> => {
+export const queueMail = async (letters: Letter[], { priority = 'notice', expiresAt = addDays(new Date(), RETENTION.unsentMailDays) }: Posting = {}): Promise<void> => {
   await Mail.insertMany(await Promise.all(letters.map(async (letter) => ({
     emailKey: emailKeyOf(letter.to),
     sealed: await seal(letter),

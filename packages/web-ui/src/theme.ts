@@ -36,7 +36,7 @@ export const theme = createTheme({
     divider: COLOURS.hairline,
   },
   typography: {
-    fontFamily: 'system-ui, -apple-system, "Segoe UI", Roboto, "Helvetica Neue", Arial, sans-serif',
+    fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, "Helvetica Neue", Arial, sans-serif',
     h1: { fontSize: '1.75rem', fontWeight: 700, lineHeight: 1.2, color: COLOURS.ink },
     h2: { fontSize: '1.25rem', fontWeight: 700, lineHeight: 1.3, color: COLOURS.ink },
     h3: { fontSize: '1.0625rem', fontWeight: 600, lineHeight: 1.35, color: COLOURS.ink },
