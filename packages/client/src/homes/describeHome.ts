@@ -98,3 +98,8 @@ export const describeHome = (home: Listing, isOwn: boolean): HomeText => {
     action: actionOf(home, isOwn),
   }
 }
+
+/** What stands in for a home that is withheld, or that does not exist. */
+export const describeAbsence = (exists: boolean): { title: string, hint: string } => exists
+  ? { title: messages('noLongerAvailable'), hint: homeWords('withheld') }
+  : { title: homeWords('missingTitle'), hint: homeWords('missing') }

@@ -1,14 +1,12 @@
 import { defineWords } from '@latchkey/contract/lang/defineWords'
 
 export const homeWords = defineWords({
-  pageTitle: 'Home to rent',
   pageTitleIn: 'Home to rent in %{area}',
   enquire: 'Enquire',
   openConversation: 'Open conversation',
   edit: 'Edit listing',
   share: 'Share',
   report: 'Report',
-  noFees: 'Deal direct, with no fees.',
   listedBy: 'Listed by %{name}',
   listedOn: '%{advertiser} · Listed %{date}',
   deposit: 'Deposit',
