@@ -28,9 +28,3 @@ export const endConversationsOf = (leaverId: Types.ObjectId, limit: number): Pro
 export const eraseEnquiryDetailsOf = async (leaverId: Types.ObjectId): Promise<void> => {
   await Message.updateMany({ senderId: leaverId, kind: 'enquiry' }, { $unset: { answers: true, moveIn: true, householdSize: true, pets: true } })
 }
-
-/** The conversation goes last, so that a run which is cut short can find it again. */
-export const deleteConversation = async (id: Types.ObjectId): Promise<void> => {
-  await Message.deleteMany({ conversationId: id })
-  await Conversation.deleteOne({ _id: id })
-}

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns'
+import { RETENTION } from '@latchkey/contract/rules/retention'
 import { settings } from '@/config/settings'
 import { DAY, HOUR, refund, spend, type RateLimit } from '@/database/rateLimit'
 import { emailKeyOf } from '@/database/secret'
@@ -9,7 +10,6 @@ import type { OpenUser } from '@/services/accounts/caller'
 import { writeAs } from '@/services/accounts/writeAs'
 
 const REFUSALS_TO_MARK = 5
-const REMEMBER_REFUSALS_DAYS = 30
 
 const rate = (name: 'enquiriesPerHour' | 'enquiriesPerDay' | 'enquiriesPerNetwork', limit: number, seconds: number): RateLimit =>
   ({ name, limit, seconds, reason: messagingWords(name, { limit }) })
@@ -18,7 +18,7 @@ const noteRefusal = (user: OpenUser): Promise<void> => writeAs(user._id, async (
   const _id = emailKeyOf(user.email)
   const count = ((await EnquiryRefusals.findById(_id).lean())?.count ?? 0) + 1
   const lastAt = new Date()
-  await EnquiryRefusals.updateOne({ _id }, { userId: user._id, count, marked: count >= REFUSALS_TO_MARK, lastAt, expiresAt: addDays(lastAt, REMEMBER_REFUSALS_DAYS) }, { upsert: true })
+  await EnquiryRefusals.updateOne({ _id }, { userId: user._id, count, marked: count >= REFUSALS_TO_MARK, lastAt, expiresAt: addDays(lastAt, RETENTION.enquiryMarkDays) }, { upsert: true })
 })
 
 /**

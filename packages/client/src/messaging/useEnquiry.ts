@@ -7,6 +7,7 @@ import type { EnquiryInput } from '@latchkey/contract/schemas/messaging'
 import { api } from '../api/api'
 import { toApiError } from '../api/ApiError'
 import { queryClient } from '../cache/queryClient'
+import { rememberHome } from '../homes/useHome'
 import { currentUser, setUser, useUser } from '../session/session'
 import { KEYS, refresh } from './cache'
 import { editDraft, useDraft, type Draft } from './drafts'
@@ -39,7 +40,7 @@ export const useEnquiry = (listing: Listing): EnquiryForm => {
         setUser({ ...user, displayName })
       }
       queryClient.setQueryData([KEYS.conversation, conversation.id], conversation)
-      queryClient.setQueriesData({ queryKey: ['listing', listing.id] }, conversation.listing)
+      rememberHome(conversation.listing)
       refresh(KEYS.inbox)
       editDraft(draftName, null)
     },

@@ -65,5 +65,4 @@ export const enquiryWords = defineWords({
   send: 'Send enquiry',
   fix: { one: 'One answer needs your attention.', other: '%{count} answers need your attention.' },
   changed: 'The landlord has just changed their questions. Check your answers and send again.',
-  backToHome: 'Back to the home',
 })
