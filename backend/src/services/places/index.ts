@@ -1,74 +1,76 @@
-import { readFile } from 'node:fs/promises'
-import { createRequire } from 'node:module'
-import { toNormalised } from 'postcode'
-import type { Nation } from '@latchkey/contract/choices'
-import { boundsAround, milesBetween, widenBounds, type Point } from '@latchkey/contract/rules/geometry'
+// The gazetteer in force, and everything that the rest of the product asks of it. All of it answers from memory.
+import pLimit from 'p-limit'
+import pRetry from 'p-retry'
+import type { Point } from '@latchkey/contract/rules/geometry'
 import type { Place, PostcodeSite } from '@latchkey/contract/schemas/places'
-import { shippedPath } from '@/config/paths'
+import { watchChanges } from '@/database/watchChanges'
 import { notFound } from '@/errors'
 import { placeWords } from '@/lang/places'
+import { logger } from '@/logger'
+import { PlaceLayer } from '@/models/PlaceLayer'
+import { openEdition, type Edition } from './cache'
+import { toPlace, type Gazetteer, type NamedPlace } from './format'
+import { milesAcrossHalf } from './ground'
+import { findById, findByNameAt } from './lookup/identify'
+import { nameArea, placesNear } from './lookup/nearby'
+import { locate, type LocatedPostcode } from './lookup/postcodes'
+import { drawPostcode } from './lookup/randomPostcode'
+import { suggest } from './lookup/suggest'
+import { forEachPoint } from './postcodeTable'
+import { wordsOf } from './spelling'
+import { LayersChanged, storedImports } from './storedLayers'
 
-export interface LocatedPostcode { postcode: string, point: Point, exact: boolean, nation: Nation }
+export type { LocatedPostcode }
+export type RankedPlace = NamedPlace
 
-/** `rank` is about the logarithm of the population: 7 for London, 4 for a small town, 2 for a hamlet. */
-export interface RankedPlace extends Place { name: string, rank: number }
+const NEARBY = { places: 12, leastMiles: 1.5, mostMiles: 7 }
 
-let towns: (RankedPlace & { nation: Nation })[] = []
-let postcodes = Buffer.alloc(0)
+let edition: Edition | undefined
 
-const extract = async <Row>(name: string): Promise<Row[]> => JSON.parse(await readFile(shippedPath('backend/assets/places', `${name}.json`), 'utf8'))
-const keyAt = (index: number): string => postcodes.toString('latin1', 12 * index, 12 * index + 7).replaceAll('\0', '')
-const pointAt = (index: number): Point => ({ lat: postcodes.readInt16LE(12 * index + 8) * 90 / 32767, lng: postcodes.readInt16LE(12 * index + 10) * 180 / 32767 })
-const nearestTown = (point: Point): typeof towns[number] => {
-  const gap = ({ lat, lng }: Point): number => (lat - point.lat) ** 2 + 0.35 * (lng - point.lng) ** 2
-  return towns.reduce((best, town) => gap(town) < gap(best) ? town : best)
-}
-const find = (key: string): Point | undefined => {
-  let [low, high] = [0, postcodes.length / 12 - 1]
-  while (low < high) {
-    const middle = (low + high) >> 1
-    ;[low, high] = keyAt(middle) < key ? [middle + 1, high] : [low, middle]
+const inForce = (): Edition => {
+  if (!edition) {
+    throw new Error('Call startPlaces() first.')
   }
-  return keyAt(low) === key ? pointAt(low) : undefined
+  return edition
 }
+
+const gazetteer = (): Gazetteer => inForce().gazetteer
+
+const oneAtATime = pLimit(1)
+
+const refresh = (): Promise<void> => oneAtATime(() => pRetry(async () => {
+  edition = await openEdition(await storedImports(), edition?.version) ?? edition
+}, { retries: 3, shouldRetry: (error) => error instanceof LayersChanged }))
 
 /** Loads the gazetteer, and follows imports until the returned function is called. */
 export const startPlaces = async (): Promise<() => Promise<void>> => {
-  postcodes = (await readFile(createRequire(import.meta.url).resolve('@mailwoman/neural-weights-en-gb/postcode-gb.bin'))).subarray(12)
-  towns = (await extract<Point & { name: string, population: number, nation: Nation }>('towns')).sort((a, b) => b.population - a.population).map((town) => ({
-    ...town,
-    id: `${town.name}@${town.lat},${town.lng}`,
-    label: town.name,
-    kind: town.population > 150_000 ? 'city' : 'town',
-    rank: Math.log10(town.population + 100),
-    bounds: widenBounds(boundsAround(town, 0.3 + Math.sqrt(town.population) / 170)),
-  }))
-  return async () => undefined
+  const stop = await watchChanges({ collections: [PlaceLayer.collection.name], onChange: refresh, onGap: refresh })
+  await refresh().catch(async (error: unknown) => {
+    await stop()
+    throw error
+  })
+  if (gazetteer().postcodes.keys.length === 0) {
+    logger.warn('no postcodes are known, so homes in Great Britain cannot be listed: run latchkey places import')
+  }
+  return stop
 }
 
-/** Where a full postcode falls. One that the data lacks gets its district's centre. */
-export const locatePostcode = (text: string): LocatedPostcode | undefined => {
-  const postcode = toNormalised(text.trim())
-  const exact = find(postcode?.replace(' ', '') ?? '')
-  const point = exact ?? (postcode?.startsWith('BT') ? { lat: 54.597, lng: -5.93 } : find(postcode?.split(' ')[0] ?? ''))
-  return postcode && point ? { postcode, point, exact: Boolean(exact), nation: nearestTown(point).nation } : undefined
-}
+/** Changes whenever the place data does. Cache what is made from that data in `cachePath('places', placesVersion())`, and it goes when the data does. */
+export const placesVersion = (): string => inForce().version
 
 /** The places that some text could mean, best first. */
-export const suggestPlaces = (text: string): Place[] => {
-  const { postcode, point } = locatePostcode(text) ?? {}
-  return postcode && point
-    ? [{ id: postcode, label: postcode, kind: 'postcode', ...point, bounds: widenBounds(boundsAround(point, 1)) }]
-    : towns.filter(({ name }) => text.trim() && name.toLowerCase().startsWith(text.trim().toLowerCase())).slice(0, 10)
-}
+export const suggestPlaces = (text: string): Place[] => suggest(gazetteer(), text)
 
-export const placeById = (id: string): Place | undefined => towns.find((town) => town.id === id) ?? suggestPlaces(id).find((place) => place.id === id)
+export const placeById = (id: string): Place | undefined => findById(gazetteer(), id)
 
-/** The place of that name or label at that point. */
-export const placeNamedAt = (name: string, point: Point): Place | undefined => suggestPlaces(name).find((place) => milesBetween(place, point) < 2)
+/** The place of that name or label at about that point. */
+export const placeNamedAt = (name: string, point: Point): Place | undefined => findByNameAt(gazetteer(), name, point)
 
-/** What to call the area around a rounded point. */
-export const areaNameAt = (point: Point): string => nearestTown(point).name
+/** What to call the area around a rounded point: "Headingley, Leeds". */
+export const areaNameAt = (point: Point): string => nameArea(gazetteer(), point)
+
+/** Where a full postcode falls. It is not `exact` when only its district is known. */
+export const locatePostcode = (text: string): LocatedPostcode | undefined => locate(gazetteer(), wordsOf(text))
 
 /** What the landlord's form shows for a postcode. */
 export const describePostcode = (text: string): PostcodeSite => {
@@ -76,23 +78,16 @@ export const describePostcode = (text: string): PostcodeSite => {
   if (!located) {
     throw notFound(placeWords('notAPostcode'), 'postcode_not_found')
   }
-  return { ...located, nearby: [nearestTown(located.point)] }
+  const district = located.exact ? undefined : suggestPlaces(located.postcode)[0]
+  const miles = Math.min(Math.max(district ? milesAcrossHalf(district.bounds) : 0, NEARBY.leastMiles), NEARBY.mostMiles)
+  return { ...located, nearby: placesNear(gazetteer(), located.point, miles, NEARBY.places).map(toPlace) }
 }
 
 /** A postcode drawn with `random` (0 to 1), spread as people are. */
-export const randomPostcode = (random: () => number): LocatedPostcode =>
-  locatePostcode(keyAt(Math.floor(random() * postcodes.length / 12))) ?? randomPostcode(random)
+export const randomPostcode = (random: () => number): LocatedPostcode => drawPostcode(gazetteer(), random)
 
-/** Visits the position of every known postcode. */
-export const forEachPostcode = (visit: (lat: number, lng: number) => void): void => {
-  for (let index = 0; index < postcodes.length / 12; index++) {
-    const { lat, lng } = pointAt(index)
-    visit(lat, lng)
-  }
-}
+/** Visits the position of every postcode in use. */
+export const forEachPostcode = (visit: (lat: number, lng: number) => void): void => forEachPoint(gazetteer().postcodes, visit)
 
-/** Every city, town, village and area, the most important first. */
-export const allPlaces = (): readonly RankedPlace[] => towns
-
-/** Changes whenever the place data does, so that it can key a cache. */
-export const placesVersion = (): string => 'towns'
+/** Every named place, the most important first. */
+export const allPlaces = (): readonly NamedPlace[] => gazetteer().places

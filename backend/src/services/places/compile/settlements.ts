@@ -1,0 +1,110 @@
+// Works out what the sources leave unsaid of each place: what it is part of, how far it reaches and how likely it is to be meant.
+import type { PlaceKind } from '@latchkey/contract/choices'
+import { milesBetween, type Bounds, type Point } from '@latchkey/contract/rules/geometry'
+import { reaching } from '../ground'
+import { cheapest, groupBy } from '../lists'
+import type { PostcodeTable } from '../postcodeTable'
+import { usualKeyOf } from '../spelling'
+import { countPostcodes, nearestBuiltUp, postcodesAround, spreadSettlements } from './builtUpAreas'
+import type { CouncilMap, Outline } from './councils'
+import type { MergedPlace } from './mergePlaces'
+
+/** A place that lacks only its label. */
+export interface Draft extends Point {
+  id: string
+  name: string
+  otherNames: string[]
+  kind: PlaceKind
+  bounds: Bounds
+  rank: number
+  vague?: boolean
+  council?: Outline
+  town?: Draft
+}
+
+type Working = Omit<MergedPlace, 'council'> & { council?: Outline, population: number, counted: boolean, nearby: number, parent?: Working }
+
+const PEOPLE_PER_POSTCODE = 30
+const VILLAGE_POPULATION = 300
+/** A place this large keeps its standing as a town, even where a city has grown around it. */
+const OWN_TOWN_POPULATION = 30_000
+/** Only a town this large has parts. What lies in a smaller one is a village. */
+const PARENT_POPULATION = 8_000
+/** A suburb's count is often that of its whole borough. */
+const LARGEST_AREA_POPULATION = 30_000
+/** With fewer postcodes than this in the square mile around it, a place is out in the country. */
+const URBAN_POSTCODES = 40
+
+const isTown = ({ kind }: { kind: PlaceKind }): boolean => kind === 'city' || kind === 'town'
+
+/** Half the side of a square that would hold that many people. */
+const milesFor = (population: number): number => 0.25 + Math.sqrt(population) / 190
+
+const rankOf = (place: Working, postcodes: number, hasStation: boolean): number => {
+  const { kind, counted, population, nearby, parent, fame = 0 } = place
+  // Renting is commoner in cities, so a part of one is more often meant than a village of its size.
+  const inACity = parent ? Math.min(Math.max(Math.log10(parent.population) - 4.6, 0) / 4, 0.35) : 0
+  if (kind === 'station') {
+    return 2.2 + Math.log10(1 + nearby) / 2 + inACity
+  }
+  if (kind === 'borough') {
+    return 4.4
+  }
+  const guessed = isTown(place) ? Math.max(population, postcodes * PEOPLE_PER_POSTCODE) : 60 + (kind === 'area' ? nearby / 2 : postcodes) * PEOPLE_PER_POSTCODE
+  const bySize = Math.log10(counted ? Math.min(population, kind === 'area' ? LARGEST_AREA_POPULATION : Infinity) : Math.min(guessed, 10_000))
+  const byFame = fame > 0 ? Math.min(2.4 + 5 * fame, bySize + 1) : 0
+  return Math.max(bySize, (bySize + byFame) / 2) + (counted ? 0.1 : -0.2) + fame / 2 + inACity + (hasStation ? 0.15 : 0) - (place.vague ? 0.2 : 0)
+}
+
+/** A well-known suburb with nobody around it has been put at the middle of its park or its docks. */
+const isAdrift = (place: MergedPlace, counts: Uint16Array): boolean =>
+  place.kind === 'area' && !place.official && !place.population && (place.fame ?? 0) > 0.3 && postcodesAround(counts, place) < URBAN_POSTCODES
+
+export const describePlaces = (merged: MergedPlace[], postcodes: PostcodeTable, { councilAt, isBeyond }: CouncilMap): Draft[] => {
+  const counts = countPostcodes(postcodes)
+  const places = merged.map((place) => isAdrift(place, counts) ? { ...place, ...nearestBuiltUp(counts, place) } : place).map((place): Working => ({
+    ...place,
+    council: councilAt(place, place.council),
+    population: place.population ?? (isTown(place) ? PARENT_POPULATION : VILLAGE_POPULATION),
+    counted: place.population !== undefined,
+    nearby: postcodesAround(counts, place),
+  }))
+  const byName = groupBy(places, ({ name }) => usualKeyOf(name))
+  const named = (name: string): Working[] => byName.get(usualKeyOf(name)) ?? []
+  const london = named('London').find(isTown)
+
+  const canHold = (town: Working, place: Working): boolean => isTown(town) && town.population >= Math.max(PARENT_POPULATION, 4 * place.population)
+
+  // First by what the sources say, since a suburb must not compete with its own town for ground.
+  for (const place of places.filter(({ kind }) => kind !== 'borough' && kind !== 'city')) {
+    const isOwnTown = place.official ? place.kind !== 'area' : place.counted && place.kind !== 'area' && (place.standsAlone || place.population >= OWN_TOWN_POPULATION)
+    const claimed = isOwnTown ? [] : named(place.town ?? '').filter((town) => canHold(town, place))
+    place.parent = place.council?.county === 'London' ? london : cheapest(claimed, (town) => milesBetween(town, place) / (0.5 + 1.6 * milesFor(town.population)), 1)
+  }
+  const settlements = places.filter((place) => !place.parent && (isTown(place) || (place.kind === 'village' && (place.counted || place.nearby < URBAN_POSTCODES))))
+  const { spreads, holderOf } = spreadSettlements(counts, settlements, (town, point) => isTown(town) && isBeyond(town.council, point))
+
+  const drafts = new Map<Working, Draft>()
+  for (const place of places) {
+    const holder = holderOf(place)
+    if (!place.parent && place.kind !== 'borough' && holder && canHold(holder, place) && (!place.counted || place.kind === 'area')) {
+      place.parent = holder
+    }
+    if (!place.official && place.kind !== 'station' && place.kind !== 'borough') {
+      place.kind = place.parent ? 'area' : place.kind === 'area' && !place.counted ? 'village' : place.kind
+    }
+    const spread = spreads.get(place)
+    const hasStation = named(`${place.name} station`).some((station) => milesBetween(station, place) < 2)
+    const rank = rankOf(place, spread?.postcodes ?? Math.min(place.nearby, URBAN_POSTCODES), hasStation)
+    // Where postcodes are missing, as in Northern Ireland, size is all there is to go by.
+    const isMapped = spread && spread.postcodes * PEOPLE_PER_POSTCODE * 10 > place.population
+    const guessedMiles = place.kind === 'station' ? 1 : isTown(place) ? milesFor(place.population) : Math.min(milesFor(10 ** rank) * 0.7, 1.1)
+    const bounds = place.bounds ?? (isMapped ? reaching(place, 0.7 * milesFor(place.population), spread.bounds) : reaching(place, guessedMiles))
+    const { id, name, otherNames, kind, lat, lng, vague, council } = place
+    drafts.set(place, { id, name, otherNames, kind, lat, lng, vague, council, rank, bounds: reaching(place, 0, bounds) })
+  }
+  for (const [{ parent }, draft] of drafts) {
+    draft.town = parent && drafts.get(parent)
+  }
+  return [...drafts.values()]
+}

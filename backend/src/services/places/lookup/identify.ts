@@ -1,0 +1,26 @@
+// Finds again a place that was suggested before.
+import type { Point } from '@latchkey/contract/rules/geometry'
+import type { Place } from '@latchkey/contract/schemas/places'
+import { toPlace, type Gazetteer } from '../format'
+import { milesOutside } from '../ground'
+import { readNamedPlaceId } from '../placeIds'
+import { keyOf, wordsOf } from '../spelling'
+import { matchWhole } from './matchNames'
+import { DRIFT_MILES, namedAt } from './nearby'
+import { suggestPostcodes } from './postcodes'
+import { suggest } from './suggest'
+
+export const findById = (gazetteer: Gazetteer, id: string): Place | undefined => {
+  const named = readNamedPlaceId(id)
+  if (!named) {
+    return suggestPostcodes(gazetteer, wordsOf(id), 1).find((place) => place.id === id)
+  }
+  const place = matchWhole(gazetteer, keyOf(named.name)).find((match) => match.place.id === id)?.place ?? namedAt(gazetteer, named.name, named.point)
+  return place && { ...toPlace(place), id }
+}
+
+export const findByNameAt = (gazetteer: Gazetteer, name: string, point: Point): Place | undefined => {
+  const suggested = suggest(gazetteer, name).filter(({ bounds }) => milesOutside(point, bounds) <= DRIFT_MILES)
+  const named = namedAt(gazetteer, name.split(',')[0] ?? '', point)
+  return suggested.find(({ label }) => label === name) ?? (named ? toPlace(named) : suggested[0])
+}

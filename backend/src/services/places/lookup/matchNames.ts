@@ -1,0 +1,95 @@
+import type { Gazetteer, NamedPlace } from '../format'
+import { keysStarting, LONG_NAME_LETTERS, NAME_COST, UNFINISHED_TYPO_LETTERS, WELL_KNOWN } from '../nameIndex'
+import { rowsNear, withinEdits } from '../typoIndex'
+
+export interface Match {
+  place: NamedPlace
+  /** Its position in the gazetteer. */
+  position: number
+  /** Its rank, less what it cost to read the text as its name. */
+  score: number
+  /** The text is a whole name of the place, rightly spelt. */
+  exact: boolean
+}
+
+/** In rank, where 1 is ten times the population. */
+const COST = { oneTypo: 1.5, twoTypos: 2.6, unfinishedTypo: 3, firstLetter: 0.3 }
+
+/** A few letters are more often the start of a name than all of one, so "Lee" is Leeds but "Southam" is Southam. */
+const unfinishedCost = (letters: number): number => Math.min(Math.max(0.5 * letters - 0.4, 1.1), 2.1)
+
+const ONE_TYPO_LETTERS = 3
+/** Below this length, too many words are one letter away from some hamlet, so only towns are guessed at. */
+const ANY_PLACE_LETTERS = 6
+const TWO_TYPOS_LETTERS = 7
+
+const matchAt = ({ places, names }: Gazetteer, row: number, cost: number): Match => {
+  const position = names.places[row] ?? 0
+  const place = places[position] as NamedPlace
+  const nameCost = names.costs[row] ?? 0
+  return { place, position, score: place.rank - nameCost - cost, exact: cost === 0 && nameCost < NAME_COST.laterWord }
+}
+
+/** The best of some matches, each place once. */
+export const bestOf = (matches: Match[], limit: number): Match[] => {
+  const seen = new Set<number>()
+  return matches.sort((a, b) => b.score - a.score || a.position - b.position).filter(({ position }) => seen.size < limit && !seen.has(position) && seen.add(position))
+}
+
+/** Every place that has this very key. */
+export const matchWhole = (gazetteer: Gazetteer, key: string): Match[] => {
+  const matches = []
+  for (let [row] = keysStarting(gazetteer.names, key); gazetteer.names.keys[row] === key; row++) {
+    matches.push(matchAt(gazetteer, row, 0))
+  }
+  return matches
+}
+
+/** The best places whose names are this key or start with it. */
+export const matchStart = (gazetteer: Gazetteer, key: string, limit: number): Match[] => {
+  const { names, places } = gazetteer
+  const unfinished = unfinishedCost(key.length)
+  const [from, to] = keysStarting(names, key)
+  let matches: Match[] = []
+  // One letter starts thousands of names, so those that can no longer make the list are passed over.
+  let floor = -Infinity
+  for (let row = from; row < to; row++) {
+    const cost = names.keys[row]?.length === key.length ? 0 : unfinished
+    if ((places[names.places[row] ?? 0]?.rank ?? 0) - (names.costs[row] ?? 0) - cost > floor && matches.push(matchAt(gazetteer, row, cost)) > 3 * limit) {
+      matches = bestOf(matches, limit)
+      floor = matches[limit - 1]?.score ?? floor
+    }
+  }
+  return bestOf(matches, limit)
+}
+
+const typoCost = (typed: string, key: string, { rank, kind }: NamedPlace, nameCost: number): number | undefined => {
+  const wellKnown = rank >= WELL_KNOWN
+  if ((typed.length < ANY_PLACE_LETTERS || (typed[0] !== key[0] && typed.length < TWO_TYPOS_LETTERS)) && !wellKnown && kind !== 'town' && kind !== 'city') {
+    return undefined
+  }
+  if (withinEdits(typed, key, 1)) {
+    return COST.oneTypo
+  }
+  if (typed[0] !== key[0] || nameCost === NAME_COST.other) {
+    return undefined
+  }
+  if (typed.length >= (wellKnown ? TWO_TYPOS_LETTERS : LONG_NAME_LETTERS) && withinEdits(typed, key, 2)) {
+    return COST.twoTypos
+  }
+  return wellKnown && typed.length >= UNFINISHED_TYPO_LETTERS && withinEdits(typed, key, 1, true) ? COST.unfinishedTypo : undefined
+}
+
+/** The places whose names are a typo or two away from this key. */
+export const matchTypos = (gazetteer: Gazetteer, typed: string): Match[] => {
+  const { names, places } = gazetteer
+  const matches = []
+  for (const row of typed.length < ONE_TYPO_LETTERS ? [] : rowsNear(names.typos, typed, typed.length < TWO_TYPOS_LETTERS ? 1 : 2)) {
+    const key = names.keys[row] ?? ''
+    const cost = typoCost(typed, key, places[names.places[row] ?? 0] as NamedPlace, names.costs[row] ?? 0)
+    if (cost) {
+      matches.push(matchAt(gazetteer, row, cost + (typed[0] === key[0] ? 0 : COST.firstLetter)))
+    }
+  }
+  return matches
+}

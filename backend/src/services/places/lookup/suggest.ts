@@ -1,0 +1,95 @@
+import type { Place } from '@latchkey/contract/schemas/places'
+import { placeWords } from '@/lang/places'
+import { toPlace, type Gazetteer } from '../format'
+import { milesAcrossHalf } from '../ground'
+import { wordsOf } from '../spelling'
+import { bestOf, matchStart, matchTypos, matchWhole, type Match } from './matchNames'
+import { locate, suggestPostcodes } from './postcodes'
+import { matchQualified } from './qualifiers'
+
+const LIMIT = 10
+/** More than any name and its qualifiers have. */
+const MOST_WORDS = 14
+const PART_BREAK = /[,(]/
+
+/** Words that say nothing of which place is meant. */
+const BEFORE_A_NAME = /^((\w+ ){0,3}(to rent|to let|for rent|flats?|houses?|homes?|rooms?|property|properties) (in|near|around)|near|in|around|(city |town )?cent(re|er) of|central|(london |royal )?borough of|city of) /
+const AFTER_A_NAME = /( (uk|u k|gb|united kingdom|(great )?britain|(city |town )?cent(re|er)|city|town|village|area|borough))+$/
+const STATION = / ((train|railway|rail) station|stn)$/
+
+/** The rank that a place needs to be offered for the name of somewhere abroad: as its own name, or as the start of it. */
+const DESPITE_ABROAD = { exact: 3.3, unfinished: 4.3 }
+/** Beside a rightly spelt name, only a place of this rank is offered as a typo. */
+const DESPITE_EXACT = 5.3
+
+const withoutFiller = (words: string[]): string[] =>
+  words.join(' ').replace(BEFORE_A_NAME, '').replace(AFTER_A_NAME, '').replace(STATION, ' station').split(' ')
+
+const matchText = (gazetteer: Gazetteer, words: string[], nameWords?: number): Match[] => {
+  const key = words.join('')
+  const qualified = nameWords ? matchQualified(gazetteer, words, nameWords) : []
+  if (qualified.length > 0) {
+    return bestOf(qualified, LIMIT)
+  }
+  const direct = matchStart(gazetteer, key, LIMIT)
+  if (gazetteer.abroad.has(key)) {
+    return direct.filter(({ place, exact, score }) => exact ? score >= DESPITE_ABROAD.exact : place.rank >= DESPITE_ABROAD.unfinished)
+  }
+  const exact = direct.filter((match) => match.exact)
+  const typos = nameWords ? [] : matchTypos(gazetteer, key)
+  if (exact.length > 0) {
+    const below = Math.min(...exact.map(({ score }) => score)) - 0.01
+    return bestOf([...direct, ...typos.filter(({ place }) => place.rank >= DESPITE_EXACT && key.length > 4).map((match) => ({ ...match, score: Math.min(match.score, below) }))], LIMIT)
+  }
+  // What has been typed so far is more likely right than wrong, unless it starts nothing of note.
+  const doubt = Math.max(0, (direct[0]?.score ?? 0) - 1.5)
+  return bestOf([...direct, ...typos.map((match) => ({ ...match, score: match.score - doubt })), ...direct.length > 0 ? [] : matchQualified(gazetteer, words)], LIMIT)
+}
+
+/** A full postcode at the end of an address says more than the rest of it. */
+const postcodeEnding = (gazetteer: Gazetteer, words: string[]): Place[] => {
+  const located = words.length > 1 && /\d/.test(words.at(-1) ?? '') && (locate(gazetteer, words.slice(-2)) ?? locate(gazetteer, words.slice(-1)))
+  return located ? suggestPostcodes(gazetteer, wordsOf(located.postcode), LIMIT) : []
+}
+
+/** Puts a district that stands before or after a name ahead of it, unless the name is the narrower of the two. */
+const withDistrict = (gazetteer: Gazetteer, words: string[], named: Place[]): Place[] => {
+  const district = words.length > 1 && [words[0], words.at(-1)].map((word = '') => gazetteer.postcodeAreas.get(word.toUpperCase())).find(Boolean)
+  const [first] = named
+  return district && (!first || milesAcrossHalf(first.bounds) > 1.5 * milesAcrossHalf(district.bounds)) ? [district, ...named] : named
+}
+
+const namedPlaces = (gazetteer: Gazetteer, [first = [], ...others]: string[][]): Place[] => {
+  const plain = withoutFiller(first)
+  // "Camden Town" and "Central London" are names as they stand.
+  const name = plain.length < first.length && matchStart(gazetteer, first.join(''), 1).length > 0 ? first : plain
+  const where = withoutFiller(['', ...others.flat()]).slice(1)
+  return matchText(gazetteer, [...name, ...where], where.length > 0 ? name.length : undefined).map(({ place }) => toPlace(place))
+}
+
+/** For a street, or somewhere too small to be known, followed by a place that is. */
+const widerPlace = (gazetteer: Gazetteer, text: string, parts: string[][]): Place[] => {
+  const [name = [], ...rest] = parts
+  if (gazetteer.abroad.has(name.join(''))) {
+    return []
+  }
+  const known = rest.findIndex((part) => matchWhole(gazetteer, part.join('')).some(({ exact }) => exact))
+  const [wider] = known < 0 ? [] : namedPlaces(gazetteer, rest.slice(known))
+  return wider ? [{ ...wider, note: placeWords('unknownName', { typed: text.split(PART_BREAK)[0]?.trim() ?? '', wider: wider.label }) }] : []
+}
+
+/** The places that some text could mean, best first. */
+export const suggest = (gazetteer: Gazetteer, text: string): Place[] => {
+  const parts = text.split(PART_BREAK).map(wordsOf).filter((words) => words.length > 0)
+  const words = parts.flat()
+  if (words.length === 0) {
+    return []
+  }
+  const plain = withoutFiller(words)
+  const postcodes = [...suggestPostcodes(gazetteer, plain, LIMIT), ...postcodeEnding(gazetteer, plain)]
+  if (postcodes.length > 0 || words.length > MOST_WORDS) {
+    return postcodes.filter((place, at) => postcodes.findIndex(({ id }) => id === place.id) === at)
+  }
+  const found = [...withDistrict(gazetteer, plain, namedPlaces(gazetteer, parts)), ...gazetteer.districtsByStart.get(words.join('').toUpperCase()) ?? []]
+  return found.length > 0 ? found.slice(0, LIMIT) : widerPlace(gazetteer, text, parts)
+}
