@@ -1,8 +1,7 @@
 import type { placeRoutes } from '@latchkey/contract/routes/placeRoutes'
 import type { Controller } from '@/routes/controller'
-import { describePostcode, suggestPlaces } from '@/services/places'
+import { suggestPlaces } from '@/services/places'
 
 export const placeController: Controller<typeof placeRoutes> = {
-  'GET /places': async ({ query }) => ({ items: suggestPlaces(query.q) }),
-  'GET /places/postcode': async ({ query }) => describePostcode(query.postcode),
+  'GET /places': ({ query }) => ({ items: suggestPlaces(query.q) }),
 }

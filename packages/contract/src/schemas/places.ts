@@ -21,8 +21,6 @@ export const placeQuerySchema = z.object({ q: z.string().max(LIMITS.placeQuery) 
 
 export const placesSchema = z.object({ items: z.array(placeSchema) })
 
-export const postcodeQuerySchema = z.object({ postcode: z.string().max(LIMITS.placeQuery) })
-
 export const postcodeSiteSchema = z.object({
   postcode: z.string(),
   point: pointSchema,

@@ -59,6 +59,8 @@ const costOfBeingIn = ({ place, position, exact }: Match, { bounds, cost, named 
   return miles > FURTHEST_MILES ? Infinity : COST.outside + miles * COST.eachMile
 }
 
+const isPlainlyInside = ({ score, place }: Match): boolean => score > place.rank - BONUS / 2
+
 const matchWithin = (gazetteer: Gazetteer, name: string[], where: string[], reversed: boolean): Match[] => {
   const qualifiers = readQualifiers(gazetteer, where, !reversed)
   if (!qualifiers) {
@@ -70,7 +72,7 @@ const matchWithin = (gazetteer: Gazetteer, name: string[], where: string[], reve
     return cost === Infinity ? [] : { ...match, score: match.score + BONUS - 2 * cost }
   })
   const whole = placed(matchWhole(gazetteer, key))
-  const isSure = qualifiers.every((holders) => holders[0]?.cost === 0) && !whole.some(({ score, place }) => score > place.rank)
+  const isSure = qualifiers.every((holders) => holders[0]?.cost === 0) && !whole.some(isPlainlyInside)
   return isSure && key.length > 3 ? [...whole, ...placed([...matchStart(gazetteer, key, 40), ...reversed ? [] : matchTypos(gazetteer, key)])] : whole
 }
 
@@ -78,5 +80,5 @@ const matchWithin = (gazetteer: Gazetteer, name: string[], where: string[], reve
 export const matchQualified = (gazetteer: Gazetteer, words: string[], nameWords?: number): Match[] => {
   const splits = nameWords ? [nameWords] : words.map((_word, at) => at).slice(1)
   const inOrder = splits.flatMap((at) => matchWithin(gazetteer, words.slice(0, at), words.slice(at), false))
-  return inOrder.length > 0 ? inOrder : splits.flatMap((at) => matchWithin(gazetteer, words.slice(at), words.slice(0, at), true))
+  return inOrder.some(isPlainlyInside) ? inOrder : [...inOrder, ...splits.flatMap((at) => matchWithin(gazetteer, words.slice(at), words.slice(0, at), true))]
 }

@@ -36,7 +36,7 @@ const matchText = (gazetteer: Gazetteer, words: string[], nameWords?: number): M
     return direct.filter(({ place, exact, score }) => exact ? score >= DESPITE_ABROAD.exact : place.rank >= DESPITE_ABROAD.unfinished)
   }
   const exact = direct.filter((match) => match.exact)
-  const typos = nameWords ? [] : matchTypos(gazetteer, key)
+  const typos = nameWords || gazetteer.abroad.has(words.at(-1) ?? '') ? [] : matchTypos(gazetteer, key)
   if (exact.length > 0) {
     const below = Math.min(...exact.map(({ score }) => score)) - 0.01
     return bestOf([...direct, ...typos.filter(({ place }) => place.rank >= DESPITE_EXACT && key.length > 4).map((match) => ({ ...match, score: Math.min(match.score, below) }))], LIMIT)
