@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns'
 import { model, Schema, type Types } from 'mongoose'
 import { AUDIT_ACTIONS, type AuditAction } from '@latchkey/contract/rules/moderation'
+import { RETENTION } from '@latchkey/contract/rules/retention'
 import { expiry, listingRef, PLAIN, timeNow, userRef } from './fields'
 
 /** One thing that a moderator or the operator did. It holds ids and keys, never an email or a name. */
@@ -19,8 +20,6 @@ export interface StoredAuditEntry {
   expiresAt: Date
 }
 
-const KEEP_DAYS = 365
-
 // Shard key: _id, hashed.
 const schema = new Schema<StoredAuditEntry>({
   action: { type: String, enum: AUDIT_ACTIONS, required: true },
@@ -31,7 +30,7 @@ const schema = new Schema<StoredAuditEntry>({
   listingId: { ...listingRef, required: false },
   reportId: { type: Schema.Types.ObjectId, ref: 'Report' },
   createdAt: timeNow,
-  expiresAt: { ...expiry, default: (): Date => addDays(new Date(), KEEP_DAYS) },
+  expiresAt: { ...expiry, default: (): Date => addDays(new Date(), RETENTION.auditDays) },
 }, PLAIN)
 schema.index({ createdAt: -1, _id: -1 })
 for (const field of ['subjectKey', 'listingId', 'reportId']) {

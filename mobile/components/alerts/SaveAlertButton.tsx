@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { Text } from 'react-native-paper'
-import { useAlertForm } from '@latchkey/client/alerts/useAlertForm'
+import { useAlertForm, type AlertFormProps } from '@latchkey/client/alerts/useAlertForm'
 import { useSaveAlert } from '@latchkey/client/alerts/useSaveAlert'
 import { alertWords } from '@latchkey/client/alerts/words'
 import type { Search } from '@latchkey/contract/rules/search'
-import type { Alert } from '@latchkey/contract/schemas/alerts'
 import { Button } from '@/components/Button'
 import { AlertSheet, FrequencyField, NameField } from './AlertSheet'
 
-const AlertSavedSheet = ({ alert, onClose }: { alert: Alert, onClose: () => void }): ReactElement => {
+const AlertSavedSheet = ({ alert, onClose }: AlertFormProps): ReactElement => {
   const form = useAlertForm(alert, onClose)
   return (
     <AlertSheet title={alertWords('savedTitle')} submitLabel={alertWords('done')} form={form} onClose={onClose}>

@@ -5,6 +5,8 @@ import type { Alert, AlertChanges } from '@latchkey/contract/schemas/alerts'
 import { toApiError } from '../api/ApiError'
 import { changeAlert } from './useAlerts'
 
+export interface AlertFormProps { alert: Alert, onClose: () => void }
+
 /** All that a form for an alert's name and frequency draws and can do. */
 export interface AlertForm {
   name: string

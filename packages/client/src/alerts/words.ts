@@ -16,7 +16,6 @@ export const alertWords = defineWords({
   count: '%{number} of %{limit} alerts',
   name: 'Name',
   frequency: 'How often',
-  run: 'Run the search for %{name}',
   toggle: 'Emails for %{name}',
   off: 'Off. No emails are sent.',
   schedule: '%{label}: %{when}',
