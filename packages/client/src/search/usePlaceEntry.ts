@@ -1,4 +1,4 @@
-import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query'
+import { queryOptions, useQuery } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
 import { messages } from '@latchkey/contract/lang/messages'
 import { searchPlaceOf, type SearchPlace } from '@latchkey/contract/rules/search'
@@ -50,15 +50,17 @@ export const usePlaceEntry = (shown?: SearchPlace | string): PlaceEntry => {
   const { text, place, error } = edit ?? { text: label, place: typeof shown === 'string' ? undefined : shown }
   const typed = edit && !place ? text.trim() : ''
   const asked = useDebounced(typed)
-  const found = useQuery({ ...placesFor(asked), enabled: asked !== '', placeholderData: asked ? keepPreviousData : undefined })
+  const found = useQuery({
+    ...placesFor(asked),
+    enabled: asked !== '',
+    // The list holds still while a word is being typed, but never carries over to another word.
+    placeholderData: (places, query) => query?.queryKey[1]?.[0] === asked[0] ? places : undefined,
+  })
   const answered = typed !== '' && asked === typed && !found.isFetching
 
   const choose = (chosen: Place): SearchPlace => {
     const picked = searchPlaceOf(chosen)
     setEdit({ over: label, text: picked.placeLabel, place: picked })
-    if (chosen.note) {
-      platform.notify(chosen.note, 'info')
-    }
     return picked
   }
 
@@ -78,7 +80,11 @@ export const usePlaceEntry = (shown?: SearchPlace | string): PlaceEntry => {
       // With no connection, a place searched before still leads to its saved results.
       return recentSearchOf(q) ?? refuse(answer)
     }
-    return answer[0] ? choose(answer[0]) : refuse(messages('placeNotFound'))
+    const [best] = answer
+    if (best?.note) {
+      platform.notify(best.note, 'info')
+    }
+    return best ? choose(best) : refuse(messages('placeNotFound'))
   }
 
   const lookUpError = found.error ? messageOf(found.error) : found.data?.length === 0 ? messages('placeNotFound') : undefined
