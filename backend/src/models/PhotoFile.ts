@@ -12,10 +12,10 @@ export interface StoredPhotoFile {
   ownerId: Types.ObjectId
   width: number
   height: number
-  /** How many listings show it. A file that is not counted is kept until its owner goes. */
-  uses?: number
+  /** How many listings show it. */
+  uses: number
   /** When it is deleted, if it has no uses by then. */
-  purgeAt?: Date
+  purgeAt: Date
 }
 
 const schema = new Schema<StoredPhotoFile>({
@@ -27,7 +27,7 @@ const schema = new Schema<StoredPhotoFile>({
   ownerId: { ...userRef, index: true },
   width: Number,
   height: Number,
-  uses: Number,
+  uses: { type: Number, default: 0 },
   purgeAt: Date,
 }, PLAIN)
 schema.index({ purgeAt: 1 }, { partialFilterExpression: { uses: 0 } })

@@ -27,7 +27,7 @@ const countUses = async (photos: Photo[], others: Photo[], step: 1 | -1): Promis
   const urls = photos.map(({ url }) => url).filter((url) => !others.some((other) => other.url === url))
   if (urls.length > 0) {
     await PhotoFile.updateMany(
-      { _id: { $in: fileIdsOf(urls) }, uses: { $exists: true } },
+      { _id: { $in: fileIdsOf(urls) } },
       { $inc: { uses: step }, $set: { purgeAt: addDays(new Date(), DAYS_AFTER_REMOVAL) } },
     )
   }

@@ -14,11 +14,11 @@ const DELETED_AT_ONCE = 200
 export const fileIdsOf = (urls: string[]): string[] => urls.flatMap((url) => [url, cardPhotoUrl(url)])
 
 /** Stores every size or, if the owner's account has closed meanwhile, none. */
-export const writePhoto = async (ownerId: Types.ObjectId, { gallery, card }: EncodedSizes, keeping: Pick<StoredPhotoFile, 'uses' | 'purgeAt'> = {}): Promise<Photo> => {
+export const writePhoto = async (ownerId: Types.ObjectId, { gallery, card }: EncodedSizes, purgeAt: Date): Promise<Photo> => {
   const url = `/photos/${nanoid()}.jpg`
   const files = [{ _id: url, ...gallery }, { _id: cardPhotoUrl(url), ...card }]
   await writeAs(ownerId, async () => {
-    await PhotoFile.insertMany(files.map(({ data, ...file }) => ({ ...file, ...keeping, ownerId, filename: file._id, length: data.length, chunkSize: data.length })))
+    await PhotoFile.insertMany(files.map(({ data, ...file }) => ({ ...file, ownerId, purgeAt, filename: file._id, length: data.length, chunkSize: data.length })))
     await PhotoChunk.insertMany(files.map(({ _id, data }) => ({ files_id: _id, n: 0, data: Buffer.from(data) })))
   })
   return { url, width: gallery.width, height: gallery.height }

@@ -19,10 +19,7 @@ export const admitUpload = (ownerId: Types.ObjectId): Promise<void> => {
 
 /** Keeps a user's upload for a while, and for good once a listing shows it. */
 export const storeUpload = async (ownerId: Types.ObjectId, read: () => Promise<Uint8Array>): Promise<Photo> =>
-  writePhoto(ownerId, await convertPhoto(read), { uses: 0, purgeAt: addDays(new Date(), DAYS_TO_ATTACH) })
-
-/** Keeps a picture of our own until `erasePhotosOf` its owner, whichever listings show it. */
-export const storePhoto = async (ownerId: Types.ObjectId, bytes: Uint8Array): Promise<Photo> => writePhoto(ownerId, await convertPhoto(async () => bytes))
+  writePhoto(ownerId, await convertPhoto(read), addDays(new Date(), DAYS_TO_ATTACH))
 
 /** Deletes every photo of one owner. It is safe to repeat, and needs no transaction. */
 export const erasePhotosOf = async (ownerId: Types.ObjectId): Promise<void> => {

@@ -1,5 +1,4 @@
 // A listing as it is typed, and the way from there to what the server takes.
-import { nanoid } from 'nanoid'
 import type * as z from 'zod'
 import { MATERIAL_FIELDS, type Advertiser, type MaterialField, type Nation, type QuestionKind } from '@latchkey/contract/choices'
 import { formatMoney, ukToday } from '@latchkey/contract/lang/format'
@@ -18,7 +17,6 @@ import { formWords } from './words'
 export interface TypedQuestion { id?: string, text: string, kind: QuestionKind, options: string, required: boolean }
 
 export interface TypedListing {
-  clientId: string
   displayName: string
   advertiser: Advertiser
   addressFull: string
@@ -50,9 +48,8 @@ export type ListingBody = Omit<z.input<typeof newListingSchema>, 'status'>
 export const BLANK_QUESTION: TypedQuestion = { text: '', kind: 'text', options: '', required: false }
 
 /** The form for a listing, or an empty one. */
-export const typedListingOf = (listing: Listing | undefined, displayName: string | null): TypedListing => ({
-  clientId: nanoid(),
-  displayName: displayName ?? '',
+export const typedListingOf = (listing?: Listing): TypedListing => ({
+  displayName: '',
   advertiser: listing?.advertiser ?? 'landlord',
   addressFull: listing?.addressFull ?? '',
   postcode: listing?.postcode ?? '',

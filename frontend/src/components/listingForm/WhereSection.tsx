@@ -1,0 +1,54 @@
+import LockOutlined from '@mui/icons-material/LockOutlined'
+import InputAdornment from '@mui/material/InputAdornment'
+import type { ReactElement } from 'react'
+import { useFormContext } from 'react-hook-form'
+import { toApiError } from '@latchkey/client/api/ApiError'
+import { typedListingOf, type TypedListing } from '@latchkey/client/listings/form'
+import { barePostcode, usePostcodeLocation } from '@latchkey/client/listings/location'
+import { formWords } from '@latchkey/client/listings/words'
+import { nationLabel } from '@latchkey/contract/lang/labels'
+import type { Listing } from '@latchkey/contract/schemas/listingViews'
+import { Choice, Entry } from './fields'
+import { PinField } from './PinField'
+import { Row, Section } from './Section'
+import { useNation, useTyped } from './useTyped'
+
+const LOCKED = { endAdornment: <InputAdornment position="end"><LockOutlined fontSize="small" /></InputAdornment> }
+
+export const WhereSection = ({ listing }: { listing?: Listing }): ReactElement => {
+  const { setValue, clearErrors } = useFormContext<TypedListing>()
+  const postcode = useTyped('postcode')
+  const nation = useNation()
+  const { data: location, error, isFetching } = usePostcodeLocation(postcode)
+  const refusal = error ? toApiError(error) : undefined
+
+  // The pin and the nation belong to a postcode. Going back to the saved one brings them back.
+  const follow = (next: string): void => {
+    if (barePostcode(next) !== barePostcode(postcode)) {
+      const saved = typedListingOf(barePostcode(next) === barePostcode(listing?.postcode ?? '') ? listing : undefined)
+      setValue('pin', saved.pin)
+      setValue('nation', saved.nation)
+      clearErrors(['pin', 'nation'])
+    }
+  }
+
+  return (
+    <Section title={formWords('where')} note={formWords('whereNote')}>
+      <Entry name="addressFull" label={formWords('private', { label: formWords('address') })} hint={formWords('addressHint')} slotProps={{ input: LOCKED }} />
+      <Row>
+        <Entry
+          name="postcode"
+          label={formWords('private', { label: formWords('postcode') })}
+          onEdit={follow}
+          error={refusal?.status === 400}
+          hint={isFetching ? formWords('locating') : refusal?.fields.postcode ?? refusal?.message}
+          slotProps={{ input: LOCKED, htmlInput: { autoCapitalize: 'characters', spellCheck: false } }}
+        />
+        {location && location.nations.length > 1
+          ? <Choice name="nation" label={formWords('nation')} hint={formWords('nationHint')} value={nation} choices={location.nations} labelOf={nationLabel} />
+          : <span />}
+      </Row>
+      {location && <PinField key={location.postcode} location={location} />}
+    </Section>
+  )
+}
