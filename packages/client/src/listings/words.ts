@@ -94,7 +94,7 @@ export const formWords = defineWords({
   advertiser: 'Listing as',
 
   preview: 'See it as a stranger does',
-  previewNote: 'This is all that someone sees before they enquire.',
+  backToForm: 'Back to the form',
   saveDraft: 'Save draft',
   publish: 'Publish',
   saveChanges: 'Save changes',

@@ -1,0 +1,236 @@
+import { randomUUID } from 'node:crypto'
+import { readFile } from 'node:fs/promises'
+import { picture, publishHome } from '../backend/__tests__/support/publishing'
+import { expect, test } from './support/fixtures'
+import { inspect } from './support/inspect'
+import { completeSignIn, signInToSite } from './support/signIn'
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true })
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
+const choose = (page, name, label) => page.getByRole('combobox', { name, exact: true }).selectOption({ label })
+const jpeg = async (name, width, colour) => ({ name, mimeType: 'image/jpeg', buffer: await picture(width, 400, colour).jpeg().toBuffer() })
+const addPhotos = (page, files) => page.locator('input[type=file]').setInputFiles(files)
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage))
+/** Reads the API with the page's own session. */
+const ownListings = async (page) => (await (await page.request.get('/api/me/listings')).json()).items
+
+const fillBasics = async (page, postcode = 'ls62qt') => {
+  await field(page, 'Full address (private)').fill('47 Alder Road, Leeds')
+  await field(page, 'Postcode (private)').fill(postcode)
+  await choose(page, 'Property type', 'House')
+  await choose(page, 'Bedrooms', '2 beds')
+  await choose(page, 'Furnishing', 'Part furnished')
+  await field(page, 'Title').fill('Bright two-bed terrace')
+  await field(page, 'Monthly rent').fill('£1,300')
+  await field(page, 'Deposit').fill('1300.00')
+  await field(page, 'Your name').fill('Pat')
+}
+
+const openNewForm = async (page, server) => {
+  await page.goto('/my-listings/new')
+  return completeSignIn(page, server)
+}
+
+/** Signs the page in, and gives an API caller on the page's own session. */
+const signInAsLandlord = async (page, server) => {
+  await signInToSite(page, server)
+  const cookies = (await page.context().cookies()).map(({ name, value }) => `${name}=${value}`).join('; ')
+  const send = (method) => (path, body?) => server.guest[method](path, body).set({ Cookie: cookies, Origin: server.url })
+  await send('patch')('/me', { displayName: 'Pat' }).expect(200)
+  return { post: send('post') }
+}
+
+test('a new landlord publishes a home with photos and questions', async ({ site, server }) => {
+  await signInToSite(site, server)
+  await site.goto('/my-listings')
+  await site.getByRole('main').getByRole('link', { name: 'List a home' }).click()
+  await press(site, 'Publish')
+  await expect(field(site, 'Full address (private)')).toBeFocused()
+  await expect(site.getByText('Add at least one photo to publish this home.')).toBeVisible()
+  await inspect(site, 'listing-form-faults', { fullPage: true })
+
+  await fillBasics(site)
+  await expect(site.getByText(/Renters will see “.*Leeds”/)).toBeVisible()
+  await expect(site.getByText('£300 a week')).toBeVisible()
+  await field(site, 'Description').fill('Come and see 47 Alder Road, a short walk from the park. No DSS.')
+  await expect(site.locator('mark')).toHaveText('47 Alder Road')
+  await expect(site.getByText('“No DSS” turns away people on benefits.')).toBeVisible()
+  await site.getByRole('checkbox', { name: 'Pets allowed' }).check()
+  await site.getByRole('combobox', { name: 'Features' }).fill('Gard')
+  await site.getByRole('option', { name: 'Garden' }).click()
+  await site.getByRole('combobox', { name: 'Features' }).fill('Cellar')
+  await site.getByRole('spinbutton', { name: 'Day' }).click()
+  await site.keyboard.type('01032030')
+  await choose(site, 'Council tax band', 'C')
+  await field(site, 'Parking').fill('On the street')
+
+  const heic = { name: 'IMG_1.HEIC', mimeType: '', buffer: await readFile(new URL('../backend/__tests__/listings/fixtures/sideways.heic', import.meta.url)) }
+  const notes = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('hello') }
+  await addPhotos(site, [heic, await jpeg('a.jpg', 601, '#9bb58a'), notes, await jpeg('b.jpg', 602, '#d9b38c'), await jpeg('c.jpg', 603, '#8ca6d9')])
+  await expect(site.getByText('This file is not a JPEG, PNG, WebP, AVIF or HEIC photo.')).toBeVisible()
+  await site.getByRole('button', { name: 'Move photo 4 earlier' }).focus()
+  await site.keyboard.press('Enter')
+  await site.keyboard.press('Enter')
+  await site.getByRole('button', { name: 'Move photo 1 later' }).focus()
+  await site.keyboard.press('Enter')
+  await expect(site.getByRole('button', { name: 'Move photo 2 later' })).toBeFocused()
+  await press(site, 'Remove photo 3')
+  await site.getByRole('img', { name: 'Photo 3' }).dragTo(site.getByRole('img', { name: 'Photo 2' }))
+
+  await press(site, 'Add a question')
+  await field(site, 'Question 1').fill('How long would you stay?')
+  await choose(site, 'Answer', 'One of a list')
+  await field(site, 'Answers to choose from').fill('A year\n\nLonger\n')
+  await site.getByRole('checkbox', { name: 'Must be answered' }).check()
+  await press(site, 'Publish')
+  await expect(site.getByText('Some photos did not upload.')).toBeVisible()
+  await inspect(site, 'listing-form', { fullPage: true })
+  await press(site, 'Remove notes.jpg')
+
+  await press(site, 'See it as a stranger does')
+  await expect(site.getByRole('dialog')).toContainText('a short walk from the park')
+  await expect(site.getByRole('dialog')).not.toContainText('Alder')
+  await inspect(site, 'listing-form-preview')
+  await press(site, 'Back to the form')
+  await press(site, 'Publish')
+
+  await expect(site.getByRole('article', { name: 'Bright two-bed terrace' })).toContainText('Live')
+  expect(await ownListings(site)).toMatchObject([{
+    owner: { displayName: 'Pat' },
+    postcode: 'LS6 2QT',
+    rentPcm: 130_000,
+    deposit: 130_000,
+    availableFrom: '2030-03-01',
+    furnished: 'part',
+    petsAllowed: true,
+    features: ['Garden', 'Cellar'],
+    material: { councilTaxBand: 'C', parking: 'On the street' },
+    photos: [{ width: 603 }, { width: 602 }, { width: 96 }],
+    questions: [{ kind: 'choice', options: ['A year', 'Longer'], required: true }],
+  }])
+  expect(await stored(site)).not.toContain('Alder')
+})
+
+test('the form follows each nation\'s rules, and asks for the pin where only the district is known', async ({ site, server }) => {
+  const urls = []
+  site.on('request', (request) => urls.push(request.url()))
+  await openNewForm(site, server)
+  await fillBasics(site, 'ZZ9 9ZZ')
+  await expect(site.getByText('We don\'t know that postcode.')).toBeVisible()
+  await field(site, 'Postcode (private)').fill('EH1 1YZ')
+  await expect(field(site, 'Landlord registration number')).toBeVisible()
+  await field(site, 'Postcode (private)').fill('CH1 2HS')
+  await choose(site, 'Nation', 'Wales')
+  await choose(site, 'Council tax band', 'I')
+
+  await field(site, 'Postcode (private)').fill('BT7 1NN')
+  await expect(site.getByText('We know only the district of this postcode.')).toBeVisible()
+  await field(site, 'Deposit').fill('1,300.01')
+  await press(site, 'Save draft')
+  await expect(site.getByText('Move the pin to the home, or choose the nearest place.', { exact: true })).toBeFocused()
+  await expect(field(site, 'Deposit')).toHaveAccessibleDescription('In Northern Ireland the deposit can be at most 1 month\'s rent, which is £1,300.')
+  await expect(field(site, 'Deposit')).toHaveAttribute('aria-invalid', 'true')
+  await inspect(site, 'listing-form-pin')
+
+  await site.getByRole('group', { name: 'Nearby places' }).getByRole('button').first().click()
+  await field(site, 'Deposit').fill('1300')
+  await field(site, 'Domestic rates').fill('£950 a year')
+  await press(site, 'Save draft')
+  await expect(site.getByRole('article')).toContainText('Draft')
+  expect(await ownListings(site)).toMatchObject([{ nation: 'northernIreland', material: { councilTaxBand: '£950 a year' } }])
+  expect(urls.filter((url) => /1YZ|2HS|1NN/i.test(url))).toEqual([])
+})
+
+test('a half-filled form survives a reload, a failed save, a lost reply and an expired session', async ({ site, server }) => {
+  const email = await openNewForm(site, server)
+  await fillBasics(site)
+  await addPhotos(site, [await jpeg('a.jpg', 600, '#9bb58a')])
+  await expect(site.getByRole('img', { name: 'Photo 1' })).toBeVisible()
+  await site.reload()
+  await expect(site.getByText('We kept what you had typed and not saved.')).toBeVisible()
+
+  await site.route('**/api/listings', (route) => route.abort(), { times: 1 })
+  await press(site, 'Publish')
+  await expect(site.getByText('Nothing that you typed has been lost.')).toBeVisible()
+
+  await site.context().clearCookies()
+  await press(site, 'Publish')
+  await site.getByRole('dialog').getByRole('button').last().click()
+  await completeSignIn(site, server, email)
+  await expect(field(site, 'Monthly rent')).toHaveValue('£1,300')
+
+  await site.route('**/api/listings', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+  await press(site, 'Publish')
+  await expect(site.getByText('Nothing that you typed has been lost.')).toBeVisible()
+  await press(site, 'Publish')
+  await expect(site.getByRole('article')).toContainText('47 Alder Road')
+  expect(await ownListings(site)).toMatchObject([{ status: 'live', photos: [{ width: 600 }] }])
+})
+
+test('a half-filled form can be discarded, and is wiped for another account and at sign-out', async ({ site, server }) => {
+  const address = field(site, 'Full address (private)')
+  const type = async () => {
+    await expect(address).toHaveValue('')
+    await address.fill('47 Alder Road')
+    await expect.poll(() => stored(site)).toContain('Alder')
+  }
+  await openNewForm(site, server)
+  await type()
+  await site.reload()
+  await press(site, 'Discard it')
+  await press(site.getByRole('dialog'), 'Discard it')
+  await type()
+
+  await site.context().clearCookies()
+  await site.reload()
+  await site.getByRole('dialog').getByRole('button').last().click()
+  await completeSignIn(site, server)
+  await type()
+
+  await site.goto('/account')
+  await press(site.getByRole('main'), 'Sign out')
+  await expect.poll(() => stored(site)).not.toContain('Alder')
+})
+
+test('a landlord edits a home, sees who has its address, lets it and deletes a draft', async ({ site, server }) => {
+  const landlord = await signInAsLandlord(site, server)
+  await publishHome(landlord, { status: 'draft', photos: [], title: `An unfinished draft with ${'a very long title '.repeat(5)}`.trim() })
+  const home = await publishHome(landlord, { pin: { lat: 53.84, lng: -1.6 }, questions: [{ text: 'Do you smoke?', kind: 'yesno' }] })
+  const renter = await server.signIn({ displayName: 'Sam' })
+  await renter.post('/conversations', { listingId: home.id, body: 'Is it free?', answers: [], clientId: randomUUID() }).expect(200)
+
+  await site.goto('/my-listings')
+  const [live, draft] = [site.getByRole('article', { name: home.title }), site.getByRole('article', { name: 'An unfinished draft' })]
+  await expect(live.getByRole('link', { name: '1 enquiry' })).toBeVisible()
+  await press(draft, 'Publish')
+  await expect(draft.getByRole('alert')).toHaveText('Add at least one photo to publish this home.')
+  await inspect(site, 'my-listings')
+  await press(live, 'Who has the address')
+  await expect(site.getByRole('dialog').getByRole('link')).toHaveText(/^SamSince \d+ \w+ \d{4}/)
+  await inspect(site, 'address-holders')
+  await press(site.getByRole('dialog'), 'Close')
+
+  await live.getByRole('link', { name: 'Edit' }).click()
+  await field(site, 'Postcode (private)').fill('LS1 4AP')
+  await press(site, 'Save changes')
+  await expect(field(site, 'Postcode (private)')).toHaveAccessibleDescription(/must stay in the same postcode district/)
+  await field(site, 'Postcode (private)').fill('LS6 2QT')
+  await field(site, 'Monthly rent').fill('1350')
+  await field(site, 'Question 1').fill('Does anyone smoke?')
+  await press(site, 'Save changes')
+  await expect(live).toContainText('£1,350 a month')
+  expect((await ownListings(site))[0]).toMatchObject({ approxLat: 53.84, approxLng: -1.6, questions: [{ id: home.questions[0].id, text: 'Does anyone smoke?' }] })
+
+  await press(live, 'Mark as let')
+  await press(live, 'Relist')
+  await expect(live.getByText('Live', { exact: true })).toBeVisible()
+  await live.getByRole('button', { name: 'More actions' }).click()
+  await site.getByRole('menuitem', { name: 'Withdraw' }).click()
+  await expect(live.getByText('Withdrawn', { exact: true })).toBeVisible()
+  await draft.getByRole('button', { name: 'More actions' }).click()
+  await site.getByRole('menuitem', { name: 'Delete draft' }).click()
+  await press(site.getByRole('dialog'), 'Delete draft')
+  await expect(site.getByRole('article')).toHaveCount(1)
+  await site.getByRole('tab', { name: 'Live' }).click()
+  await expect(site.getByText('You have no listings with this status')).toBeVisible()
+})
