@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns'
 import type { Types } from 'mongoose'
+import { RETENTION } from '@latchkey/contract/rules/retention'
 import type { Photo } from '@latchkey/contract/schemas/listingViews'
 import { settings } from '@/config/settings'
 import { DAY, spend } from '@/database/rateLimit'
@@ -7,9 +8,6 @@ import { inTransaction } from '@/database/transaction'
 import { listingWords } from '@/lang/listings'
 import { convertPhoto } from './convert'
 import { deleteSomeFiles, writePhoto } from './photoFiles'
-
-/** Long enough to come back to a half-filled form. */
-const DAYS_TO_ATTACH = 30
 
 /** Counts an upload against its sender's daily limit, before any of it is read. */
 export const admitUpload = (ownerId: Types.ObjectId): Promise<void> => {
@@ -19,7 +17,7 @@ export const admitUpload = (ownerId: Types.ObjectId): Promise<void> => {
 
 /** Keeps a user's upload for a while, and for good once a listing shows it. */
 export const storeUpload = async (ownerId: Types.ObjectId, read: () => Promise<Uint8Array>): Promise<Photo> =>
-  writePhoto(ownerId, await convertPhoto(read), addDays(new Date(), DAYS_TO_ATTACH))
+  writePhoto(ownerId, await convertPhoto(read), addDays(new Date(), RETENTION.unusedPhotoDays))
 
 /** Deletes every photo of one owner. It is safe to repeat, and needs no transaction. */
 export const erasePhotosOf = async (ownerId: Types.ObjectId): Promise<void> => {

@@ -21,7 +21,9 @@ export const PinField = ({ location }: { location: PostcodeLocation }): ReactEle
   return (
     <Box sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 1.5 }}>
       {asking && <Alert severity="warning">{formWords('districtOnly')}</Alert>}
-      <PinPicker origin={location.point} value={pin ?? undefined} onChange={onChange} maxMiles={PIN_MILES} />
+      <Box sx={{ border: 1, borderColor: 'divider', borderRadius: 1 }}>
+        <PinPicker origin={location.point} value={pin ?? undefined} onChange={onChange} maxMiles={PIN_MILES} />
+      </Box>
       {!asking && <Typography role="status" color="textSecondary">{formWords('shownAs', { area: area ?? '…' })}</Typography>}
       <FieldFault message={error?.message} />
       <Box role="group" aria-label={formWords('nearby')} sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1 }}>
