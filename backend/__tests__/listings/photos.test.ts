@@ -13,6 +13,7 @@ import { PhotoChunk } from '@/models/PhotoChunk'
 import { PhotoFile } from '@/models/PhotoFile'
 import { RateCounter } from '@/models/RateCounter'
 import { erasePhotosOf, purgeUnusedPhotos } from '@/services/photos/photos'
+import { inOwnQueue } from '@/services/photos/uploadQueue'
 import { homeFields, picture, publishHome, sendPhoto, uploadPhoto } from '../support/publishing'
 import { setClock, useServer } from '../support/server'
 import { eventually } from '../support/waiting'
@@ -141,6 +142,17 @@ describe('what is refused', () => {
   test('uploads past the daily limit', async () => {
     await Promise.all(Array.from({ length: 40 }, () => landlord.post('/photos').expect(400)))
     await expectRefused(sendPhoto(landlord, heic), 429, /limit of 40 photos a day/)
+  })
+
+  test('a 101st upload at once, while other users carry on', async () => {
+    let release
+    const held = new Promise((resolve) => release = resolve)
+    const waiting = Array.from({ length: 100 }, () => inOwnQueue(landlord.id, (inTurn) => inTurn(() => held)))
+    await expectRefused(sendPhoto(landlord, heic), 429, /100 photos uploading/)
+    await uploadPhoto(await server.signIn())
+    release()
+    await Promise.all(waiting)
+    await uploadPhoto(landlord)
   })
 
   test('another user\'s photo, a card size or an outside URL on a listing', async () => {

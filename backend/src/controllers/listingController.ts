@@ -1,16 +1,13 @@
 import type { listingRoutes } from '@latchkey/contract/routes/listingRoutes'
-import { withUploadedPhoto } from '@/middlewares/photoUpload'
+import { photoIn } from '@/middlewares/photoUpload'
 import type { Controller } from '@/routes/controller'
 import { listAddressHolders, listOwnListings } from '@/services/listings/desk'
 import { createListing, deleteDraft, editListing, previewListing } from '@/services/listings/listings'
 import { locate } from '@/services/listings/location'
-import { admitUpload, storeUpload } from '@/services/photos/photos'
+import { storeUpload } from '@/services/photos/photos'
 
 export const listingController: Controller<typeof listingRoutes> = {
-  'POST /photos': async ({ caller, request, response }) => {
-    await admitUpload(caller.user._id)
-    return withUploadedPhoto(request, response, (read) => storeUpload(caller.user._id, read))
-  },
+  'POST /photos': ({ caller, request, response }) => storeUpload(caller.user._id, photoIn(request, response)),
   'POST /listings': ({ caller, body }) => createListing(caller.user, body),
   'POST /listings/locate': ({ body }) => locate(body.postcode, body.pin),
   'POST /listings/preview': ({ caller, body: { id, ...fields } }) => previewListing(caller.user, fields, id),

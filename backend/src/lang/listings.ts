@@ -16,4 +16,5 @@ export const listingWords = defineWords({
   damagedPhoto: 'This photo is damaged or cut off. Save it again, or choose another.',
   tooManyPixels: 'This photo is larger than the limit of %{limit} megapixels.',
   tooManyPhotos: 'You have reached the limit of %{limit} photos a day.',
+  tooManyAtOnce: 'You already have %{limit} photos uploading.',
 })

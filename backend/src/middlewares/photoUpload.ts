@@ -9,6 +9,7 @@ import { listingFaults } from '@latchkey/contract/lang/listingFaults'
 import { settings } from '@/config/settings'
 import { badInput, tooLarge } from '@/errors'
 import { listingWords } from '@/lang/listings'
+import type { Receive } from '@/services/photos/photos'
 
 const MEGABYTE = 1024 * 1024
 
@@ -33,8 +34,8 @@ const refusalFor = (error: unknown): unknown => {
   return (error as NodeJS.ErrnoException).syscall === 'write' ? error : badInput({ photo: listingWords('noPhoto') })
 }
 
-/** Receives the `photo` field onto disk, so that waiting uploads hold no memory, and lends it to `use`. The original is never kept. */
-export const withUploadedPhoto = async <Result>(request: Request, response: Response, use: (read: () => Promise<Buffer>) => Promise<Result>): Promise<Result> => {
+/** Receives the `photo` field onto disk, so that waiting uploads hold no memory. The original is never kept. */
+export const photoIn = (request: Request, response: Response): Receive => async (use) => {
   const file = await openNameless()
   try {
     const limits = { fileSize: settings.MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 }

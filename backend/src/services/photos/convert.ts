@@ -17,7 +17,8 @@ const ROUNDING = 0.5
 const LARGE = 16 * MEGAPIXEL
 
 /** Node has four threads for such work, and signing in and compressing replies need the others. */
-const inTurn = pLimit(2)
+export const CONVERTED_AT_ONCE = 2
+const inTurn = pLimit(CONVERTED_AT_ONCE)
 /** Some formats are decoded whole, so two large photos are never open together. */
 const largeInTurn = pLimit(1)
 

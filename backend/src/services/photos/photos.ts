@@ -8,16 +8,20 @@ import { inTransaction } from '@/database/transaction'
 import { listingWords } from '@/lang/listings'
 import { convertPhoto } from './convert'
 import { deleteSomeFiles, writePhoto } from './photoFiles'
+import { inOwnQueue } from './uploadQueue'
 
-/** Counts an upload against its sender's daily limit, before any of it is read. */
-export const admitUpload = (ownerId: Types.ObjectId): Promise<void> => {
+/** Receives an original, and lends `use` a way to read it. */
+export type Receive = <Result>(use: (read: () => Promise<Uint8Array>) => Promise<Result>) => Promise<Result>
+
+/** Takes a user's upload. It is kept for a while, and for good once a listing shows it. Limits are checked before any of it is received. */
+export const storeUpload = async (ownerId: Types.ObjectId, receive: Receive): Promise<Photo> => {
   const limit = settings.PHOTOS_PER_DAY
-  return spend({ name: 'photos', limit, seconds: DAY, reason: listingWords('tooManyPhotos', { limit }) }, String(ownerId))
+  const sizes = await inOwnQueue(String(ownerId), async (inTurn) => {
+    await spend({ name: 'photos', limit, seconds: DAY, reason: listingWords('tooManyPhotos', { limit }) }, String(ownerId))
+    return receive((read) => inTurn(() => convertPhoto(read)))
+  })
+  return writePhoto(ownerId, sizes, addDays(new Date(), RETENTION.unusedPhotoDays))
 }
-
-/** Keeps a user's upload for a while, and for good once a listing shows it. */
-export const storeUpload = async (ownerId: Types.ObjectId, read: () => Promise<Uint8Array>): Promise<Photo> =>
-  writePhoto(ownerId, await convertPhoto(read), addDays(new Date(), RETENTION.unusedPhotoDays))
 
 /** Deletes every photo of one owner. It is safe to repeat, and needs no transaction. */
 export const erasePhotosOf = async (ownerId: Types.ObjectId): Promise<void> => {
