@@ -15,9 +15,9 @@ import { SignInPanel } from '@latchkey/web-ui/SignInPanel'
 import { COLOURS } from '@latchkey/web-ui/theme'
 import { words } from '@/lang/words'
 
-const SECTIONS = [['/', 'reports'], ['/find', 'find'], ['/marks', 'marks'], ['/audit', 'audit']] as const
+const SECTIONS = [['/', 'reports'], ['/find', 'find'], ['/marks', 'marked'], ['/audit', 'audit']] as const
 
-const ON_BAR = { 'px': 1.25, 'color': 'inherit', '&.active': { color: COLOURS.accent }, '&.Mui-focusVisible': { outlineColor: COLOURS.accent } }
+const ON_BAR = { 'minWidth': 0, 'px': 1.25, 'color': 'inherit', '&.active': { color: COLOURS.accent }, '&.Mui-focusVisible': { outlineColor: COLOURS.accent } }
 
 /** The bar, and under it the page for a moderator, or sign-in for anyone else. */
 export const Layout = (): ReactElement => {

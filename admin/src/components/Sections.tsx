@@ -25,7 +25,7 @@ export const Row = ({ children }: { children: ReactNode }): ReactElement => (
 
 /** Labelled values. One that is absent or empty is left out. */
 export const Facts = ({ facts }: { facts: [string, ReactNode][] }): ReactElement => (
-  <Box component="dl" sx={{ display: 'grid', gridTemplateColumns: 'fit-content(40%) minmax(0, 1fr)', alignItems: 'baseline', gap: '8px 16px', m: 0 }}>
+  <Box component="dl" sx={{ display: 'grid', gridTemplateColumns: 'fit-content(40%) minmax(0, 1fr)', alignItems: 'baseline', gap: '12px 16px', m: 0 }}>
     {facts.filter(([, value]) => value || value === 0).map(([label, value]) => (
       <Fragment key={label}>
         <Typography component="dt" color="textSecondary" sx={{ overflowWrap: 'break-word' }}>{label}</Typography>

@@ -1,4 +1,5 @@
 import InboxOutlined from '@mui/icons-material/InboxOutlined'
+import Typography from '@mui/material/Typography'
 import { DataGrid, type GridColDef, type GridValidRowModel } from '@mui/x-data-grid'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
@@ -7,6 +8,7 @@ import { platform } from '@latchkey/client/platform'
 import { LIMITS } from '@latchkey/contract/limits'
 import { Loadable } from '@latchkey/web-ui/Loadable'
 import { Notice } from '@latchkey/web-ui/Notice'
+import { COLOURS } from '@latchkey/web-ui/theme'
 import { words } from '@/lang/words'
 
 interface TableProps<Item extends GridValidRowModel> {
@@ -14,6 +16,7 @@ interface TableProps<Item extends GridValidRowModel> {
   list: UseInfiniteQueryResult<Item[]>
   columns: GridColDef<Item>[]
   empty: string
+  /** Given where the table is the whole page, which then says more about being empty. */
   emptyHint?: string
   idOf?: (item: Item) => string
 }
@@ -35,7 +38,7 @@ export const Table = <Item extends GridValidRowModel>({ label, list, columns, em
     <Loadable query={list}>
       {(items) => {
         if (items.length === 0) {
-          return <Notice icon={<InboxOutlined />} title={empty} hint={emptyHint} />
+          return emptyHint ? <Notice icon={<InboxOutlined />} title={empty} hint={emptyHint} /> : <Typography color="textSecondary">{empty}</Typography>
         }
         const page = Math.min(wanted, Math.ceil(items.length / pageSize) - 1)
         const rows = items.slice(page * pageSize, (page + 1) * pageSize)
@@ -60,7 +63,7 @@ export const Table = <Item extends GridValidRowModel>({ label, list, columns, em
             disableColumnResize
             disableRowSelectionOnClick
             disableVirtualization
-            sx={{ 'fontSize': '0.9375rem', '& .MuiDataGrid-cell': { display: 'flex', alignItems: 'center', minHeight: 52, py: 0.5 }, '& .MuiDataGrid-columnHeaderTitle': { fontWeight: 700 } }}
+            sx={{ 'borderColor': 'divider', '--DataGrid-rowBorderColor': COLOURS.hairline, 'fontSize': '0.9375rem', '& .MuiDataGrid-cell': { display: 'flex', alignItems: 'center', minHeight: 52, py: 0.5 }, '& .MuiDataGrid-columnHeaderTitle': { fontWeight: 700 } }}
           />
         )
       }}

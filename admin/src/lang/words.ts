@@ -48,7 +48,7 @@ export const words = defineWords({
   inclusions: 'Included',
   questions: 'Questions',
   listings: 'Listings',
-  noListings: 'No published listings',
+  noListings: 'They have no published listings.',
 
   unnamed: 'No name (…%{ending})',
   formerUser: 'Former user (…%{ending})',
@@ -64,14 +64,14 @@ export const words = defineWords({
 
   marks: 'Marked accounts',
   marksHint: 'An enquiry reveals a home\'s address. These people keep reaching the enquiry limit, so they may be gathering addresses.',
-  noMarks: 'Nobody is marked',
+  noMarks: 'Nobody is marked.',
   person: 'Person',
   refusals: 'Refused enquiries',
   lastRefusal: 'Latest',
 
   audit: 'Audit log',
   history: 'History',
-  noHistory: 'Nothing has been done yet',
+  noHistory: 'Nothing has been done yet.',
   when: 'When',
   action: 'Action',
   by: 'By',
