@@ -21,6 +21,10 @@ export interface StoredSavedSearch extends NewAlert {
   createdAt: Date
 }
 
+/** Runs name these indexes, since a plan cached for a flood of homes would read every alert for a single one. */
+export const BY_TILE = { tiles: 1 } as const
+export const BY_DUE = { frequency: 1, dueAt: 1 } as const
+
 // Shard key: userId.
 const schema = new Schema<StoredSavedSearch>({
   userId: userRef,
@@ -44,7 +48,7 @@ const schema = new Schema<StoredSavedSearch>({
   createdAt: timeNow,
 }, PLAIN)
 schema.index({ userId: 1, createdAt: -1, _id: -1 })
-schema.index({ tiles: 1 }, { partialFilterExpression: { active: true, frequency: 'instant' } })
-schema.index({ frequency: 1, dueAt: 1 }, { partialFilterExpression: { active: true } })
+schema.index(BY_TILE, { partialFilterExpression: { active: true, frequency: 'instant' } })
+schema.index(BY_DUE, { partialFilterExpression: { active: true } })
 
 export const SavedSearch = model('SavedSearch', schema, 'savedSearches')

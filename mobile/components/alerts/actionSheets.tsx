@@ -5,6 +5,9 @@ import { useAlertForm, type AlertFormProps } from '@latchkey/client/alerts/useAl
 import { useDeleteAlert } from '@latchkey/client/alerts/useAlerts'
 import { alertWords, type AlertAction } from '@latchkey/client/alerts/words'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
+import { FilterFields } from '@/components/search/FilterFields'
+import { PlaceField } from '@/components/search/PlaceField'
+import { RadiusField } from '@/components/search/RadiusField'
 import { AlertSheet, FrequencyField, NameField } from './AlertSheet'
 
 const RenameSheet = ({ alert, onClose }: AlertFormProps): ReactElement => {
@@ -18,6 +21,9 @@ const EditSheet = ({ alert, onClose }: AlertFormProps): ReactElement => {
     <AlertSheet title={alertWords('editTitle')} form={editor.form} disabled={editor.blocked} onSubmit={editor.submit} onClose={onClose}>
       <FrequencyField form={editor.form} />
       <Text variant="bodyMedium">{alertWords('editHint')}</Text>
+      <PlaceField entry={editor.entry} />
+      <RadiusField place={editor.entry.place} value={editor.radius} onChange={editor.setRadius} />
+      <FilterFields form={editor.filterForm} />
     </AlertSheet>
   )
 }

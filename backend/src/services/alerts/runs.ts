@@ -4,7 +4,7 @@ import { nextSendAt } from '@latchkey/contract/rules/alerts'
 import { settings } from '@/config/settings'
 import { inTransaction } from '@/database/transaction'
 import { queueMail } from '@/mail/queue'
-import { SavedSearch, type StoredSavedSearch } from '@/models/SavedSearch'
+import { BY_DUE, BY_TILE, SavedSearch, type StoredSavedSearch } from '@/models/SavedSearch'
 import { User } from '@/models/User'
 import { alertLetter } from './alertLetter'
 import { News, type Reader } from './news'
@@ -80,9 +80,9 @@ const tell = (ids: Types.ObjectId[], selection: Selection, run: Run): Promise<vo
 })
 
 /** Walks the selected alerts, and writes to those that have a match or are due. */
-const tellAll = async (selection: Selection, run: Run): Promise<void> => {
+const tellAll = async (selection: Selection, index: Record<string, 1>, run: Run): Promise<void> => {
   let waiting: Types.ObjectId[] = []
-  for await (const alert of SavedSearch.find(selection).lean().cursor({ batchSize: READ_BATCH })) {
+  for await (const alert of SavedSearch.find(selection).hint(index).lean().cursor({ batchSize: READ_BATCH })) {
     await run.breathe()
     const reader = await readerOf(alert, run)
     if (alert.dueAt || run.news.matches(reader).length > 0) {
@@ -102,10 +102,10 @@ const tellAll = async (selection: Selection, run: Run): Promise<void> => {
 export const sendInstantAlerts = async (): Promise<void> => {
   const run = await startRun()
   const instant = { active: true, frequency: 'instant' } as const
-  await tellAll({ ...instant, dueAt: { $gt: new Date(0) } }, run)
+  await tellAll({ ...instant, dueAt: { $gt: new Date(0) } }, BY_DUE, run)
   if (run.news.through > run.instantThrough) {
     await run.news.reachBack(run.instantThrough)
-    await tellAll({ ...instant, tiles: { $in: run.news.tiles } }, run)
+    await tellAll({ ...instant, tiles: { $in: run.news.tiles } }, BY_TILE, run)
     await noteInstantThrough(run.news.through)
   }
 }
@@ -114,7 +114,7 @@ export const sendInstantAlerts = async (): Promise<void> => {
 export const sendTimedAlerts = async (): Promise<void> => {
   const due = { active: true, frequency: { $in: TIMED }, dueAt: { $lte: new Date() } }
   if (await SavedSearch.exists(due)) {
-    await tellAll(due, await startRun())
+    await tellAll(due, BY_DUE, await startRun())
   }
   await forgetOldPublications(await readProgress())
 }

@@ -5,6 +5,9 @@ import { useAlertForm, type AlertFormProps } from '@latchkey/client/alerts/useAl
 import { useDeleteAlert } from '@latchkey/client/alerts/useAlerts'
 import { alertWords, type AlertAction } from '@latchkey/client/alerts/words'
 import { ConfirmDialog } from '@latchkey/web-ui/ConfirmDialog'
+import { FilterFields } from '@/components/search/FilterFields'
+import { PlaceField } from '@/components/search/PlaceField'
+import { RadiusField, RadiusHint } from '@/components/search/RadiusField'
 import { AlertDialog, FrequencyField, NameField } from './AlertDialog'
 
 const RenameDialog = ({ alert, onClose }: AlertFormProps): ReactElement => {
@@ -18,6 +21,10 @@ const EditDialog = ({ alert, onClose }: AlertFormProps): ReactElement => {
     <AlertDialog title={alertWords('editTitle')} form={editor.form} disabled={editor.blocked} onSubmit={editor.submit} onClose={onClose}>
       <FrequencyField form={editor.form} />
       <Typography variant="body2" color="textSecondary">{alertWords('editHint')}</Typography>
+      <PlaceField entry={editor.entry} />
+      <RadiusField value={editor.radius} onChange={editor.setRadius} />
+      <RadiusHint place={editor.entry.place} radius={editor.radius} />
+      <FilterFields form={editor.filterForm} />
     </AlertDialog>
   )
 }
