@@ -1,6 +1,7 @@
 import { createMasker } from '../src/masker'
 import { MARKER } from '../src/spans'
 import firstCases from './cases/firstCases.json'
+import { HARDER_CASES } from './cases/harderCases'
 import { MORE_CASES } from './cases/moreCases'
 
 test.each(firstCases)('masks what it must, and no more: $text', (home) => {
@@ -9,7 +10,7 @@ test.each(firstCases)('masks what it must, and no more: $text', (home) => {
   expect(home.mustKeep.filter((innocent) => !masked.includes(innocent))).toEqual([])
 })
 
-describe.each(MORE_CASES)('at %s', (addressFull, postcode, approxArea, texts) => {
+describe.each([...MORE_CASES, ...HARDER_CASES])('at %s', (addressFull, postcode, approxArea, texts) => {
   const { mask } = createMasker({ addressFull, postcode, approxArea })
   test.each(texts)('%s', (text) => {
     expect(mask(text.replace(/[«»]/g, ''))).toBe(text.replace(/«[^»]*»/g, MARKER))

@@ -1,7 +1,7 @@
-import { isSlipFor, undisguise } from './likeness'
+import { isClipped, isSlipFor, undisguise } from './likeness'
 import type { Name } from './readAddress'
 import { typeSpelt, type NameType } from './vocabulary/addressWords'
-import { AFTER_A_LABEL, COMPOUND_ENDS, DESCRIBING, ENDS_OF_A_STREET, HEADING_FOR, LANDMARKS, LOCATING, NAMING, STREET_NOUNS } from './vocabulary/cues'
+import { AFTER_A_LABEL, COMPOUND_ENDS, DESCRIBING, ENDS_OF_A_STREET, HEADING_FOR, LANDMARKS, LOCATING, NAMING, PARTS_OF_A_PLOT, PRAISING, STREET_NOUNS } from './vocabulary/cues'
 import { isEveryday } from './vocabulary/everydayWords'
 import { leadUp, readingsFrom, wordAfter, wordBefore, type Reading, type Run, type Word } from './words'
 
@@ -54,7 +54,7 @@ const sightingsAt = ({ words, isNumbered }: Scene, from: number, name: Name, rea
     const isUnusual = numbered || !isEveryday(text)
     // A slip is looked for in a few words at most, and they must start as the name does.
     const isSlip = !exact && isUnusual && length <= 4 && !words[from]?.digits
-      && name.cores.some((core) => (length === 1 || text[0] === core[0]) && isSlipFor(text, core, numbered ? 1 : 0))
+      && name.cores.some((core) => (length === 1 || text[0] === core[0]) && (isSlipFor(text, core, numbered ? 1 : 0) || (length === 1 && name.type !== undefined && isClipped(text, core))))
     const end = (exact || isSlip) && name.type && endOfType(words, to, name.type)
     if (end) {
       sightings.push({ from, to: end, exact, typeAt: to })
@@ -90,10 +90,15 @@ const readsAsName = (scene: Scene, { from, to }: Run, name: Name): boolean => {
   if (next && COMPOUND_ENDS.has(next.text) && next.capital === words[to - 1]?.capital) {
     return false
   }
-  if (capital) {
-    return words[to - 1]?.capital === true || words[from]?.link !== 'stop' || !name.definite
+  const last = words[to - 1]
+  if ((capital && (last?.capital || words[from]?.link !== 'stop')) || !isEveryday(last?.text ?? '')) {
+    return true
   }
-  return name.definite ? previous === 'the' : !DESCRIBING.has(previous) && !DESCRIBING.has(earlier) && previous !== 'the'
+  if (name.definite || previous === 'the' || DESCRIBING.has(previous) || DESCRIBING.has(earlier)) {
+    return name.definite && previous === 'the'
+  }
+  // A "sea view" or a "river walk" is more often a thing than a name, which a "mill lane" is not.
+  return STREET_NOUNS.has(last?.text) || (!PRAISING.has(previous) && (!next || AFTER_A_LABEL.has(next.text)))
 }
 
 /** The name without its type: "47 Alder", or "the quiet end of Alder". */
@@ -116,11 +121,11 @@ const isShortForm = (scene: Scene, { from, to, exact }: Sighting, name: Name): b
   if (name.everyday || !words[from]?.capital) {
     return standsAlone && (named || (previous === 'on' && (!name.everyday || words[from]?.capital === true)))
   }
+  if ((next?.capital && !standsAlone && !scene.places.has(next.text)) || HEADING_FOR.has(previous) || endsAnotherName(scene, from)) {
+    return named
+  }
   if (named || (LOCATING.has(previous) && previous !== 'in') || (previous === 'of' && ENDS_OF_A_STREET.has(earlier))) {
     return true
-  }
-  if (next?.capital || HEADING_FOR.has(previous) || endsAnotherName(scene, from)) {
-    return false
   }
   // Many streets are named after towns, which a listing may well mention.
   const isCalledAStreet = standsAlone && words.slice(to, to + 7).some((word) => STREET_NOUNS.has(word.text))
@@ -137,7 +142,8 @@ const isWholeName = (scene: Scene, sighting: Sighting, name: Name): boolean => {
     return true
   }
   if (!name.everyday) {
-    const described = name.definite && !capital && previous !== 'the'
+    const isPlural = to - from > 1 && words[to - 1]?.text.endsWith('s') && !name.cores[0]?.endsWith('s')
+    const described = !capital && (isPlural || (name.definite && previous !== 'the'))
     return !name.isPlace && !described && (exact ? to - from === 1 || words[from + 1]?.link !== 'stop' || capital : capital || (name.cores[0] ?? '').length >= 8)
   }
   if (!exact || to - from > 1) {
@@ -145,7 +151,10 @@ const isWholeName = (scene: Scene, sighting: Sighting, name: Name): boolean => {
   }
   const next = wordAfter(words, to)
   if (name.definite && previous === 'the') {
-    return capital ? !next?.capital || !(typeSpelt(next.text) || LANDMARKS.has(next.text)) : NAMING.has(earlier) || ((earlier === 'on' || earlier === 'at') && (!next || AFTER_A_LABEL.has(next.text)))
+    if (capital) {
+      return !next?.capital || !(typeSpelt(next.text) || LANDMARKS.has(next.text))
+    }
+    return NAMING.has(earlier) || ((earlier === 'on' || earlier === 'at') && !PARTS_OF_A_PLOT.has(words[from]?.text) && (!next || AFTER_A_LABEL.has(next.text)))
   }
   return capital && (NAMING.has(previous) || previous === 'at' || previous === 'on')
 }
@@ -156,6 +165,9 @@ const givesAway = (scene: Scene, sighting: Sighting, name: Name): boolean => {
   }
   if (sighting.typeAt === undefined) {
     return isShortForm(scene, sighting, name)
+  }
+  if (!sighting.exact && !scene.isNumbered(sighting.from) && DESCRIBING.has(wordBefore(scene.words, sighting.from)?.text)) {
+    return false
   }
   const punctuated = !wordAfter(scene.words, sighting.typeAt) && sighting.typeAt > sighting.from
   const plainlyAName = !name.everyday && !(punctuated && (name.isPlace || !sighting.exact || wordAfter(scene.words, sighting.to)?.capital === false))

@@ -8,6 +8,7 @@ import { leadUp, wordAfter, wordBefore, type Run, type Word } from './words'
 export interface NumberSighting extends Run { text: string }
 
 const LINKS_TO_A_NAME = wordSet('the on at in of')
+const LINKS_TWO_DOORS = wordSet('and to')
 const LISTING_ROUTES = wordSet('and or x night')
 const LATEST_HOUR = 24
 
@@ -66,7 +67,7 @@ const isRoute = (words: Word[], from: number, to: number): boolean => {
 /** Where the words that introduce a number start: "flat no. 14". */
 const startOfLabel = (words: Word[], from: number): number => {
   const isLabel = (index: number, labels: typeof UNIT_WORDS): boolean => labels.has(words[index - 1]?.text) && /^[ .:#-]{0,3}$/.test(words[index]?.gap ?? '')
-  const start = isLabel(from, NUMBER_WORDS) ? from - 1 : from
+  const start = isLabel(from, NUMBER_WORDS) || (words[from - 1]?.text === 'n' && words[from]?.gap.trim() === '°') ? from - 1 : from
   return isLabel(start, UNIT_WORDS) && (words[start]?.link !== 'stop' || words[start - 1]?.text.endsWith('pt')) ? start - 1 : start
 }
 
@@ -88,15 +89,19 @@ const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boo
   if (label === 'no' && !words[from]?.gap.includes('.')) {
     return text !== 'one' && (standsAlone || isLong)
   }
-  if (NUMBER_WORDS.has(label) || words[from]?.gap.endsWith('#')) {
-    return standsAlone || !(text === '1' || text === 'one')
+  if (NUMBER_WORDS.has(label) || label === 'n' || words[from]?.gap.endsWith('#')) {
+    return !(text === '1' || text === 'one') || (standsAlone && next?.text !== 'for')
   }
   if (label !== undefined || NUMBERED_THINGS.has(wordBefore(words, from)?.text) || (isWholeNumber && /^\d+[a-z]\d*$|^\d\d+\/\d/.test(text))) {
     return standsAlone || isLong
   }
+  if (isLong && (lead.length === 0 ? next?.text === 'is' : !next && NUMBERED_THINGS.has(lead[0]))) {
+    return true
+  }
   const cue = lead.findIndex((word) => !CALLING_FILLERS.has(word))
-  const isCalled = CALLING.has(lead[cue]) || (lead[0] === 'is' && (NUMBER_WORDS.has(lead[1]) || NUMBERED_THINGS.has(lead[1]) || UNIT_WORDS.has(lead[1])) && !NOT_A_DOOR.has(lead[2]))
-  const isDisplayed = words.slice(to, to + 2).some((word) => word.text === 'on') && words.slice(to + 1, to + 5).some((word) => NUMBERED_THINGS.has(word.text))
+  const isCalled = CALLING.has(lead[cue]) || (lead[0] === 'for' && isLong && lead.some(CALLING.has, CALLING))
+    || (lead[0] === 'is' && (NUMBER_WORDS.has(lead[1]) || NUMBERED_THINGS.has(lead[1]) || UNIT_WORDS.has(lead[1])) && !NOT_A_DOOR.has(lead[2]))
+  const isDisplayed = standsAlone && words.slice(to, to + 3).some((word) => word.text === 'on') && words.slice(to + 1, to + 6).some((word) => NUMBERED_THINGS.has(word.text))
   const couldBeTime = lead[0] === 'at' && Number(text) <= 12 && lead[cue] === 'come'
   return text !== 'one' && (isDisplayed || (standsAlone && !couldBeTime && (isCalled || (lead[0] === 'at' && Number(text) > LATEST_HOUR))))
 }
@@ -104,8 +109,11 @@ const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boo
 /** A neighbour's number beside the street's name places the home as well as its own does. */
 const numbersBefore = (words: Word[], names: Run[]): Run[] => names.flatMap(({ from }) => {
   const at = words[from - 1]?.text.length === 1 && words[from - 1]?.link === 'glued' ? from - 2 : from - 1
-  const word = wordAfter(words, from) && words[at]
-  return word?.digits && word.text.length <= 3 && !startsInsideSomething(words, at) ? [{ from: startOfLabel(words, at), to: from }] : []
+  const word = wordAfter(words, from) ? words[at] : undefined
+  const isDoor = (index: number): boolean => words[index]?.digits === true && words[index].text.length <= 3 && !startsInsideSomething(words, index)
+  const other = LINKS_TWO_DOORS.has(wordBefore(words, at)?.text) ? at - 2 : /^[-–/]$/.test(word?.gap ?? '') ? at - 1 : at
+  const first = [other, at].find(isDoor)
+  return word?.digits && first !== undefined ? [{ from: startOfLabel(words, first), to: from }] : []
 })
 
 /** The numbers that give the home away: those beside one of its names, and those that the text calls its number. */

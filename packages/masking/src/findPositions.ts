@@ -48,6 +48,7 @@ const MAP_SITES = pattern(String.raw`(?:^|[/.(:])(?:
 )|[?&#](?:lat|mlat|ll|map)=\d`, 'i')
 
 const THREE_DOTTED_WORDS = /(?<![\p{L}\d@./-])\p{L}{3,24}\.\p{L}{3,24}\.\p{L}{3,24}(?![\p{L}\d@/]|\.\p{L})/gu
+const THREE_WORDS_HINTED = pattern(String.raw`\b(?:3|three) words[^\n:]{0,24}: ?(?<secret>${WORD}[, ]{1,2}${WORD}[, ]{1,2}${WORD})`, 'giu')
 const WEB_ADDRESS = /^www\.|\.(?:com|org|net|gov|info|scot|wales|london|pdf|jpg)$/i
 
 const spanOf = (match: RegExpExecArray): Span => {
@@ -61,8 +62,8 @@ const mapLinks = (text: string): Span[] => [...text.matchAll(/[^\s<>"(]+/g)]
   .map((match) => ({ ...spanOf(match), end: match.index + match[0].length - (/[.,!?)]{1,3}$/.exec(match[0])?.[0].length ?? 0) }))
 
 /** An unannounced what3words address, told from "clean.bright.modern" by having nothing to do with homes. */
-const bareThreeWords = (text: string): Span[] => [...text.matchAll(THREE_DOTTED_WORDS)]
-  .filter(([words]) => !WEB_ADDRESS.test(words) && words.toLowerCase().split('.').filter(isEveryday).length < 2)
+const bareThreeWords = (text: string): Span[] => [...text.matchAll(THREE_DOTTED_WORDS), ...text.matchAll(THREE_WORDS_HINTED)]
+  .filter(({ 0: whole, groups }) => !WEB_ADDRESS.test(whole) && (groups?.secret ?? whole).toLowerCase().split(/[., ]+/).filter(isEveryday).length < 2)
   .map(spanOf)
 
 /** Map links, coordinates, grid references, plus codes and what3words addresses, wherever they point. */

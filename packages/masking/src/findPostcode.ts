@@ -39,6 +39,9 @@ export const postcodeFinder = (postcode: string): ((words: Word[]) => Run[]) => 
         const isPart = written[from]?.link === 'glued' || written[to]?.link === 'glued'
         return isCued(POSTCODE_CUES) || (!isPart && !ORDINARY_ENDINGS.test(text) && (isOneWord || written[to - 1]?.capital === true))
       }
+      if (text === outward + inward.slice(0, 2)) {
+        return written[to - 1]?.link === 'glued' && written[to - 1]?.capital === true
+      }
       if (text.length === whole.length && /\d/.test(text) && undisguise(text) === whole) {
         return true
       }

@@ -11,6 +11,9 @@ const sorted = (text: string): string => [...text].sort().join('')
 const undoubled = (text: string): string => text.replace(/(.)\1/g, '$1')
 const consonants = (text: string): string => text.charAt(0) + text.slice(1).replace(/[aeiou]/g, '')
 
+/** "Vic" for Victoria. */
+export const isClipped = (typed: string, meant: string): boolean => typed.length >= 3 && meant.length >= 7 && typed.length <= 5 && meant.startsWith(typed)
+
 /** Whether `typed` could be a slip for `meant`. Longer words are allowed more, and so is one with `slack`. */
 export const isSlipFor = (typed: string, meant: string, slack: number = 0): boolean => {
   if (Math.abs(typed.length - meant.length) > MOST_SLIPS) {

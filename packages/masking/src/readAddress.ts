@@ -100,7 +100,7 @@ const toName = (words: string[], places: Set<string>): Name => {
   const named = words.slice(definite ? 1 : 0)
   const type = named.length > 1 ? typeSpelt(named.at(-1)) : undefined
   const core = type ? named.slice(0, -1) : named
-  const spellings = (word: string): string[] => LEADING_TYPES.has(word) ? [...typeSpelt(word)?.spellings ?? [], ''] : spellingsOf(word)
+  const spellings = (word: string): string[] => LEADING_TYPES.has(word) ? typeSpelt(word)?.spellings ?? [] : spellingsOf(word)
   const cores = core.reduce((starts, word) => starts.flatMap((start) => spellings(word).map((spelling) => start + spelling)).slice(0, MOST_SPELLINGS), [''])
   return {
     cores: [...new Set([core.join(''), ...cores])].filter(Boolean),

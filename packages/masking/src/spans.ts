@@ -7,7 +7,7 @@ export interface Span { start: number, end: number, kind: SpanKind }
 /** What a stranger reads in place of a span. */
 export const MARKER = '[hidden]'
 
-const JOINER = /^[\t ,./_-]{0,3}$/
+const JOINER = /^(?:[\t ,./_-]{0,3}|%20)$/
 
 /** Sorts spans and joins neighbours, so that the markers do not show how many parts an address has. */
 export const mergeSpans = (text: string, spans: Span[]): Span[] => {

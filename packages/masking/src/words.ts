@@ -48,7 +48,8 @@ export const readWords = (text: string): Word[] => {
   let gap = ''
   let afterLower = false
   let end = 0
-  for (const character of text) {
+  // A space in a link is written %20. Its stand-in is as long, which keeps every offset.
+  for (const character of text.replaceAll('%20', '___')) {
     const start = end
     end += character.length
     if (open && !open.digits && APOSTROPHES.has(character)) {

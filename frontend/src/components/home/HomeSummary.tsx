@@ -41,12 +41,12 @@ export const HomeSummary = ({ home, text, children }: { home: Listing, text: Hom
     <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 0.75 }}>
       {text.facts.map(({ kind, label }) => <Fact key={kind} icon={ICONS[kind]}>{label}</Fact>)}
     </Box>
-    <Rows rows={text.terms} />
     {text.address && <RevealedAddress {...text.address} />}
     {text.addressPending && (
       <Typography variant="body2" color="textSecondary" sx={{ display: 'flex', gap: 0.75 }}><LockOutlined fontSize="small" />{addressWords('pending')}</Typography>
     )}
     {children}
+    <Rows rows={text.terms} />
     <div>
       <Typography sx={{ fontWeight: 600 }}>{text.listedBy}</Typography>
       <Typography variant="body2" color="textSecondary">{text.listedOn}</Typography>

@@ -24,7 +24,7 @@ export const homeWords = defineWords({
   rates: 'Domestic rates',
   registration: 'Landlord registration number',
   location: 'Location',
-  approximate: 'The circle shows the area, and is not centred on the home.',
+  approximate: 'The home is somewhere inside the circle.',
   masked: 'Words shown as %{marker} would give away the address.',
   demoTitle: 'Demo home',
   demo: 'This is demo data. The home, its address and its landlord do not exist.',

@@ -19,6 +19,12 @@ export const HEADING_FOR = wordSet('to from into towards for via near nearby cen
 /** "a garden cottage" */
 export const DESCRIBING = wordSet('a an any every no former converted typical')
 
+/** "with sea view" */
+export const PRAISING = wordSet('with and lovely great stunning beautiful amazing fantastic superb pretty nice good partial full private large small short')
+
+/** "parking on the drive" says nothing of a home on The Drive. */
+export const PARTS_OF_A_PLOT = wordSet('street road lane drive terrace garden')
+
 /** "new street lighting", "high street shops" */
 export const COMPOUND_ENDS = wordSet(`lighting lights lamps parking level food noise links link access network surface works frontage shops shopping stores
   brands names banks chains amenities location position setting style feel by to`)
