@@ -17,6 +17,9 @@ export const TOOLS = {
   vite: path.join(ROOT, 'node_modules/vite/bin/vite.js'),
 }
 
+/** Jest as the server's tests need it, since the server is ES modules. */
+export const JEST_WITH_MODULES = ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', TOOLS.jest]
+
 /** Starts Node on `words`, with `env` added to this process's own. */
 export const startNode = (words: string[], options: SpawnOptions = {}): ChildProcess =>
   spawn(process.execPath, words, { cwd: ROOT, stdio: 'inherit', ...options, env: { ...process.env, ...options.env } })

@@ -2,7 +2,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { ensureChromium } from './chromium'
-import { ROOT, startNode, succeeds, TOOLS } from './shell'
+import { JEST_WITH_MODULES, ROOT, startNode, succeeds, TOOLS } from './shell'
 import { buildStale, exportApp } from './targets'
 
 interface Tally { passed: number, failed: number }
@@ -17,17 +17,17 @@ const tally = async <Report>(ok: boolean, count: (report: Report) => Tally): Pro
   return { passed, failed: ok ? failed : Math.max(failed, 1) }
 }
 
-const jest = async (nodeFlags: string[], cwd: string, filters: string[]): Promise<Tally> => tally(
-  await succeeds(startNode([...nodeFlags, TOOLS.jest, '--json', '--outputFile', reportFile, ...filters], { cwd })),
+const jest = async (command: string[], cwd: string, filters: string[]): Promise<Tally> => tally(
+  await succeeds(startNode([...command, '--json', '--outputFile', reportFile, ...filters], { cwd })),
   (report: { numPassedTests: number, numFailedTests: number }) => ({ passed: report.numPassedTests, failed: report.numFailedTests }),
 )
 
 const SUITES: Record<string, (filters: string[]) => Promise<Tally>> = {
   server: async (filters) => {
     await buildStale(filters.length > 0 ? ['backend'] : [])
-    return jest(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning'], ROOT, filters)
+    return jest(JEST_WITH_MODULES, ROOT, filters)
   },
-  app: (filters) => jest([], path.join(ROOT, 'mobile'), filters),
+  app: (filters) => jest([TOOLS.jest], path.join(ROOT, 'mobile'), filters),
   native: () => exportApp(['android', 'ios'], path.join(scratch, 'native')).then(() => ({ passed: 1, failed: 0 }), (error: Error) => {
     console.error(error.message)
     return { passed: 0, failed: 1 }
