@@ -2,6 +2,7 @@ import { MongoBackend } from '@agendajs/mongo-backend'
 import { Agenda } from 'agenda'
 import { UK_TIME_ZONE } from '@latchkey/contract/lang/format'
 import { database } from '@/database/connection'
+import { isDuplicateKey } from '@/database/faults'
 import { describeError, logger } from '@/logger'
 import type { Job } from './job'
 
@@ -12,7 +13,7 @@ const DRAIN_MS = 5_000
 
 /** Runs the jobs on their schedules until the returned function is called. */
 export const startScheduler = async (jobs: Job[]): Promise<() => Promise<void>> => {
-  // Without it, nodes that start together would each insert their own copy of a schedule.
+  // Nodes that start together both insert a schedule. This lets one win, and the other carries on.
   await database().collection('jobs').createIndex({ name: 1 }, { unique: true })
   const agenda = new Agenda({ backend: new MongoBackend({ mongo: database(), collection: 'jobs' }), processEvery: POLL_MS, defaultLockLifetime: LOCK_MS })
   agenda.on('error', (error) => logger.warn('scheduler interrupted', describeError(error)))
@@ -26,7 +27,8 @@ export const startScheduler = async (jobs: Job[]): Promise<() => Promise<void>> 
     })
   }
   await agenda.start()
-  await Promise.all(jobs.map(({ name, every }) => agenda.every(every, name, undefined, { timezone: UK_TIME_ZONE })))
+  await Promise.all(jobs.map(({ name, every }) => agenda.every(every, name, undefined, { timezone: UK_TIME_ZONE })
+    .catch((error: unknown) => isDuplicateKey(error) ? undefined : Promise.reject(error))))
 
   return async () => {
     await agenda.drain({ timeout: DRAIN_MS, closeConnection: false })

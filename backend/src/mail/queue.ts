@@ -12,8 +12,8 @@ export interface Letter {
   headers?: Record<string, string>
 }
 
-/** Sign-in codes go ahead of notices, and notices ahead of alerts. */
-export const PRIORITY = { code: 0, notice: 1, alert: 2 } as const
+/** Sign-in codes go first, then notices, instant alerts, and daily and weekly ones. */
+export const PRIORITY = { code: 0, notice: 1, alert: 2, digest: 3 } as const
 
 export interface Posting { priority?: keyof typeof PRIORITY, expiresAt?: Date }
 

@@ -32,8 +32,8 @@ export const Header = (): ReactElement => {
           aria-label={unread ? common('unread', { label: shellWords('menu'), number: unread }) : undefined}
           sx={{ display: { md: 'none' }, gap: 0.75, mr: -1 }}
         >
+          {`${shellWords('menu')} `}
           <UnreadCount count={unread} />
-          {shellWords('menu')}
           <MenuIcon />
         </Button>
       </Box>

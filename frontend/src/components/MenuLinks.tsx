@@ -15,7 +15,7 @@ export const MenuLinks = ({ menu }: { menu: MenuEntry[] }): ReactElement => (
   <>
     {menu.map(({ to, label, unread }) => (
       <Button key={to} component={NavLink} to={to} end={to === '/'} aria-label={unread ? common('unread', { label, number: unread }) : undefined} sx={LINK}>
-        {label}
+        {`${label} `}
         <UnreadCount count={unread} />
       </Button>
     ))}
