@@ -1,12 +1,11 @@
 import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
-import { PRODUCT_NAME } from '../packages/contract/src/product'
+import { APP_LINK_PATHS, DEFAULT_APP_ID, PRODUCT_NAME } from '../packages/contract/src/product'
 
-const { EXPO_PUBLIC_LATCHKEY_URL: serverUrl, LATCHKEY_APP_ID: appId = 'example.latchkey.app', LATCHKEY_ANDROID_MAP_KEY: mapKey } = process.env
+const { EXPO_PUBLIC_LATCHKEY_URL: serverUrl, LATCHKEY_APP_ID: appId = DEFAULT_APP_ID, LATCHKEY_ANDROID_MAP_KEY: mapKey } = process.env
 
 /** Links to a home, a search or a conversation open the app, where the server is on HTTPS. */
 const linkHost = serverUrl?.startsWith('https:') ? new URL(serverUrl).host : undefined
-const LINKED_PATHS = ['/homes/', '/search', '/messages/']
 
 const config: ExpoConfig = {
   name: PRODUCT_NAME,
@@ -26,7 +25,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0d63c9' },
     intentFilters: linkHost
-      ? [{ action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })) }]
+      ? [{ action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })) }]
       : [],
   },
   web: { favicon: './assets/icon.png', lang: 'en-GB' },

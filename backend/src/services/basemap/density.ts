@@ -9,8 +9,8 @@ const COLUMNS = 1_950
 const ROWS = 4_100
 
 const SQUARE_KM_A_CELL = 0.11
-const PEOPLE_A_SQUARE_KM = 3_500
-const POSTCODES_IN_A_CENTRE = 18
+const PEOPLE_A_SQUARE_KM = 5_000
+const POSTCODES_IN_A_CENTRE = 25
 const SETTLEMENTS = ['city', 'town', 'village']
 
 export interface Cell { column: number, row: number }
@@ -27,7 +27,7 @@ export class Density {
   constructor() {
     forEachPostcode((lat, lng) => {
       const { column, row } = cellAt({ lat, lng })
-      this.add(Math.round(column), Math.round(row), 1)
+      this.update(Math.round(column), Math.round(row), (count) => count + 1)
     })
     // Northern Ireland has no postcodes unless they are imported, so its towns are shaded by their size.
     const unshaded = allPlaces().filter((place) => {
@@ -50,9 +50,9 @@ export class Density {
     return total / side ** 2
   }
 
-  private add(column: number, row: number, postcodes: number): void {
+  private update(column: number, row: number, change: (count: number) => number): void {
     if (column >= 0 && column < COLUMNS && row >= 0 && row < ROWS) {
-      this.counts[row * COLUMNS + column] = (this.counts[row * COLUMNS + column] ?? 0) + postcodes
+      this.counts[row * COLUMNS + column] = change(this.counts[row * COLUMNS + column] ?? 0)
     }
   }
 
@@ -60,7 +60,8 @@ export class Density {
     const radius = Math.sqrt(people / PEOPLE_A_SQUARE_KM / SQUARE_KM_A_CELL / Math.PI)
     for (let row = Math.floor(centre.row - radius); row <= centre.row + radius + 1; row++) {
       for (let column = Math.floor(centre.column - radius); column <= centre.column + radius + 1; column++) {
-        this.add(column, row, POSTCODES_IN_A_CENTRE * Math.max(0, 1 - Math.hypot(column - centre.column, row - centre.row) / (radius + 1)))
+        const nearness = 1 - Math.hypot(column - centre.column, row - centre.row) / (radius + 1)
+        this.update(column, row, (count) => Math.max(count, POSTCODES_IN_A_CENTRE * nearness))
       }
     }
   }
