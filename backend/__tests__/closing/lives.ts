@@ -1,6 +1,5 @@
-// Accounts that have used the product, made over HTTP alone so that they serve real processes too.
+// Accounts that have used the product, made over HTTP alone so that they serve real processes and browser tests too.
 import { randomUUID } from 'node:crypto'
-import { leedsAlert } from '../support/alerts'
 import { newEmail } from '../support/callers'
 import { publishHome } from '../support/publishing'
 
@@ -29,7 +28,7 @@ export const busyUser = async (server, { landlord, renter, home }, mark = 'Quill
     inclusions: [`${mark} broadband`],
     features: [`${mark} garden`],
     material: { parking: `${mark} permit` },
-    questions: [{ text: `Do you know ${mark}?`, kind: 'choice', options: [`Yes ${mark}`, 'No'], required: false }],
+    questions: [{ text: `Do you know ${mark}?`, kind: 'choice', options: [`Ask ${mark}`, 'No'], required: false }],
     addressFull: `12 ${mark}ton Road, Leeds`,
     postcode: 'LS6 1AN',
   }
@@ -37,9 +36,9 @@ export const busyUser = async (server, { landlord, renter, home }, mark = 'Quill
   const draft = await publishHome(user, { ...text, status: 'draft', photos: [] })
   await user.put('/me/push-token', { token: `push-${mark}-${user.id}` }).expect(204)
   await user.put(`/shortlist/${home.id}`).expect(204)
-  await user.post('/alerts', leedsAlert({ name: `${mark} search`, frequency })).expect(200)
+  await user.post('/alerts', { name: `${mark} search`, placeLabel: 'Leeds', lat: 53.8, lng: -1.55, radiusMiles: 5, frequency }).expect(200)
   const asRenter = await enquire(user, home, { answers: [{ questionId: home.questions[0].id, value: `At ${mark} Ltd` }], moveIn: '2031-07-19', householdSize: 3, pets: true })
-  const asLandlord = await enquire(renter, own)
+  const asLandlord = await enquire(renter, own, { answers: [{ questionId: own.questions[0].id, value: 'No' }] })
   await say(user, asLandlord, 'Come and see it on Friday.')
   await renter.put(`/shortlist/${own.id}`).expect(204)
   const ownReport = await report(user, 'listing', home, { details: 'The rent looks wrong.' })

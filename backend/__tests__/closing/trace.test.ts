@@ -9,7 +9,7 @@ import { RULES } from '@/services/closing/rules'
 import { mailSettled, runAlerts } from '../support/alerts'
 import { publishHome, uploadPhoto } from '../support/publishing'
 import { useServer } from '../support/server'
-import { busyUser, neighbours, report } from './lives'
+import { busyUser, enquire, neighbours, report } from './lives'
 import { closeAndErase, collectionsHolding, everyRecord } from './traces'
 
 const server = useServer()
@@ -45,9 +45,11 @@ describe('someone who used every feature, and then closed their account', () => 
   beforeAll(async () => {
     others = await neighbours(server)
     leaver = await busyUser(server, others, 'Quillfeather', 'instant')
+    await leaver.delete(`/blocks/${others.renter.id}`).expect(204)
     secondDevice = await server.signIn({ email: leaver.email })
     loosePhoto = await uploadPhoto(leaver)
-    await report(others.renter, 'conversation', leaver.asLandlord)
+    await report(others.renter, 'conversation', await enquire(others.renter, await publishHome(leaver, { addressFull: '3 Quillfeatherton Mews' })))
+    await leaver.post('/blocks', { userId: others.renter.id }).expect(204)
     await publishHome(others.landlord)
     await runAlerts()
     const moderator = await server.signIn()
@@ -88,7 +90,8 @@ describe('someone who used every feature, and then closed their account', () => 
   })
 
   test('no record that did not concern them has changed', () => {
-    const theirs = new Set(before.filter(({ json }) => [leaver.id, emailKeyOf(leaver.email), ...traces.slice(-2).map((url) => url.slice(0, -4))].some((link) => json.includes(link))))
+    const photos = before.filter(({ collection, json }) => collection === 'photos.files' && json.includes(leaver.id)).map(({ id }) => id)
+    const theirs = new Set(before.filter(({ json }) => [leaver.id, emailKeyOf(leaver.email), ...photos].some((link) => json.includes(link))))
     const now = new Set(after.map(({ json }) => json))
     expect(before.filter((record) => !theirs.has(record) && !now.has(record.json))).toEqual([])
   })
@@ -102,6 +105,7 @@ describe('someone who used every feature, and then closed their account', () => 
     expect((await renter.get('/shortlist')).body.items).toEqual([withheld])
     const thread = (await renter.get(`/conversations/${leaver.asLandlord.id}/messages`)).body.items
     expect(thread.map(({ kind, body }) => kind === 'system' ? kind : body)).toEqual(['system', 'Come and see it on Friday.', 'Is it still free?'])
+    expect(thread[2].answers).toMatchObject([{ question: 'A question from the landlord', value: 'No' }])
 
     const enquiry = (await landlord.get(`/conversations/${leaver.asRenter.id}/messages`)).body.items.at(-1)
     expect(enquiry).toMatchObject({ kind: 'enquiry', body: 'Is it still free?', answers: [] })

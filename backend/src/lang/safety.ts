@@ -3,4 +3,5 @@ import { defineWords } from '@latchkey/contract/lang/defineWords'
 export const safetyWords = defineWords({
   blockSelf: 'You can\'t block yourself.',
   nobodyToBlock: 'There is no open account to block.',
+  unnamed: 'Someone who gave no name',
 })

@@ -1,4 +1,5 @@
 import type { QueryFilter, Types } from 'mongoose'
+import { accountWords } from '@/lang/account'
 import { Conversation, type StoredConversation } from '@/models/Conversation'
 import { Message } from '@/models/Message'
 import { Report } from '@/models/Report'
@@ -10,19 +11,32 @@ import { pastKeeping } from './reports'
 
 const idSet = (ids: unknown[]): Set<string> => new Set(ids.map(String))
 
+type Pair = Pick<StoredConversation, '_id' | 'renterId' | 'landlordId'>
+
+const idsOf = (conversations: Pair[]): Types.ObjectId[] => conversations.map(({ _id }) => _id)
+
+const prune = async (conversations: Pair[]): Promise<void> => {
+  const leavers = await User.distinct('_id', { _id: { $in: conversations.flatMap(({ renterId, landlordId }) => [renterId, landlordId]) }, status: 'closed' })
+  const gone = idSet(leavers)
+  // Messages that nobody is left to read: all of them once both have gone, or a leaver's own that a block held back.
+  await Message.deleteMany({ conversationId: { $in: idsOf(conversations) }, audience: { $not: { $elemMatch: { $nin: leavers } } } })
+  // An enquiry quotes the questions that it answers, and those are the listing's text.
+  await Message.updateMany(
+    { 'conversationId': { $in: idsOf(conversations.filter(({ landlordId }) => gone.has(String(landlordId)))) }, 'answers.0': { $exists: true } },
+    { $set: { 'answers.$[].question': accountWords('erasedQuestion') } },
+  )
+  // Last, so that a run which is cut short can find the messages again.
+  await Conversation.deleteMany({ _id: { $in: idsOf(conversations) }, renterId: { $in: leavers }, landlordId: { $in: leavers } })
+}
+
 /**
- * From these conversations, deletes what nobody can read any more and no report needs: the whole of one that both people
- * have left, and a leaver's messages that a block kept from the other person.
+ * Takes from these conversations what leavers may not leave behind, unless a report still needs it.
  * A report past its time counts as gone, so a closing and a purge cannot each leave the job to the other.
  */
-export const deleteUnreadable = async (among: QueryFilter<StoredConversation>): Promise<void> => {
+export const pruneConversations = async (among: QueryFilter<StoredConversation>): Promise<void> => {
   for await (const batch of inBatches(Conversation.find(among, { renterId: 1, landlordId: 1 }).lean())) {
-    const reported = idSet(await Report.distinct('targetId', { targetId: { $in: batch.map(({ _id }) => _id) }, $nor: [pastKeeping()] }))
-    const free = batch.filter(({ _id }) => !reported.has(String(_id)))
-    const leavers = await User.distinct('_id', { _id: { $in: free.flatMap(({ renterId, landlordId }) => [renterId, landlordId]) }, status: 'closed' })
-    await Message.deleteMany({ conversationId: { $in: free.map(({ _id }) => _id) }, audience: { $not: { $elemMatch: { $nin: leavers } } } })
-    // Last, so that a run which is cut short can find the messages again.
-    await Conversation.deleteMany({ _id: { $in: free.map(({ _id }) => _id) }, renterId: { $in: leavers }, landlordId: { $in: leavers } })
+    const reported = idSet(await Report.distinct('targetId', { targetId: { $in: idsOf(batch) }, $nor: [pastKeeping()] }))
+    await prune(batch.filter(({ _id }) => !reported.has(String(_id))))
   }
 }
 
@@ -31,5 +45,5 @@ export const leaveConversations = async (userId: Types.ObjectId): Promise<void> 
   while (await endConversationsOf(userId, BATCH_SIZE) > 0) {
     // Until none is left open.
   }
-  await deleteUnreadable(withUser(userId))
+  await pruneConversations(withUser(userId))
 }

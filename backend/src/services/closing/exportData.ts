@@ -1,4 +1,5 @@
 import { PRODUCT_NAME } from '@latchkey/contract/product'
+import { publicUrl } from '@/config/settings'
 import { accountWords } from '@/lang/account'
 import type { Caller } from '@/services/accounts/caller'
 import { callerOf } from '@/services/accounts/sessions'
@@ -19,7 +20,8 @@ const listText = async function* (batches: AsyncIterable<object[]>): AsyncGenera
 
 /** Everything that a user may see of their own data, as indented JSON. It is read no faster than it is downloaded. */
 export const exportData = async function* (caller: Caller): AsyncGenerator<string> {
-  yield `{\n  "about": ${JSON.stringify(accountWords('exportAbout', { product: PRODUCT_NAME }))},\n  "exportedAt": ${JSON.stringify(new Date())}`
+  const about = accountWords('exportAbout', { product: PRODUCT_NAME, site: publicUrl() })
+  yield `{\n  "about": ${JSON.stringify(about)},\n  "exportedAt": ${JSON.stringify(new Date())}`
   for (const [name, sectionOf] of RULES.flatMap((rule) => Object.entries(rule.exports ?? {}))) {
     const section = sectionOf(caller)
     yield `,\n  "${name}": `

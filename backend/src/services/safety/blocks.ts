@@ -7,7 +7,7 @@ import { badInput, notFound } from '@/errors'
 import { safetyWords } from '@/lang/safety'
 import { Block, type StoredBlock } from '@/models/Block'
 import { User, type StoredUser } from '@/models/User'
-import { NAMED, personView } from '@/services/accounts/userViews'
+import { NAMED } from '@/services/accounts/userViews'
 import { holdOpen, writeAs } from '@/services/accounts/writeAs'
 
 type BlockView = z.input<typeof blockSchema>
@@ -50,7 +50,7 @@ export const unblockUser = async (user: StoredUser, blockedId: string): Promise<
 /** Blocks with their names. One whose subject has just left is as good as deleted. */
 export const blockViews = async (blocks: StoredBlock[]): Promise<BlockView[]> => {
   const people = await User.find({ _id: { $in: blocks.map(({ blockedId }) => blockedId) }, status: { $ne: 'closed' } }, NAMED).lean()
-  const names = new Map(people.map((person) => [String(person._id), personView(person, 'landlord').displayName]))
+  const names = new Map(people.map((person) => [String(person._id), person.displayName ?? safetyWords('unnamed')]))
   return blocks.flatMap(({ blockerId, blockedId, createdAt }) => {
     const displayName = names.get(String(blockedId))
     return displayName ? [{ blockerId: String(blockerId), blockedId: String(blockedId), displayName, createdAt }] : []
