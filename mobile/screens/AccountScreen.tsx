@@ -16,6 +16,7 @@ import { ListPanel } from '@/components/account/ListPanel'
 import { Hint, Panel } from '@/components/account/Panel'
 import { NameField, PreferenceSwitch } from '@/components/account/ProfileFields'
 import { Button } from '@/components/Button'
+import { NotificationsOff } from '@/components/messaging/NotificationsOff'
 import { Notice } from '@/components/Notice'
 import { ScrollScreen } from '@/components/ScrollScreen'
 
@@ -24,6 +25,7 @@ const MemberPanels = ({ user }: { user: User }): ReactElement => {
   return (
     <>
       <Panel title={accountWords('notifications')}>
+        <NotificationsOff />
         {PREFERENCES.map((name) => <PreferenceSwitch key={name} user={user} name={name} />)}
       </Panel>
       {useAccountLists().map((list) => <ListPanel key={list.title} list={list} />)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { Switch, Text } from 'react-native-paper'
 import { useNameForm, usePreference, type PreferenceName } from '@latchkey/client/account/useProfile'
 import { accountWords } from '@latchkey/client/account/words'
@@ -34,14 +34,16 @@ export const NameField = ({ user }: { user: User }): ReactElement => {
 
 export const PreferenceSwitch = ({ user, name }: { user: User, name: PreferenceName }): ReactElement => {
   const { label, hint, on, error, set } = usePreference(user, name)
+  // The whole row takes a thumb. Screen readers and keyboards go straight to the switch.
   return (
-    <View style={styles.row}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => set(!on)} style={styles.row}>
       <View style={styles.words}>
         <Text variant="titleMedium">{label}</Text>
         {error ? <ErrorText>{error}</ErrorText> : <Hint>{hint}</Hint>}
       </View>
-      <Switch aria-label={label} value={on} onValueChange={set} />
-    </View>
+      {/* In a browser, a click on the switch would otherwise reach the row as well. */}
+      <Pressable accessible={false} tabIndex={-1}><Switch aria-label={label} value={on} onValueChange={set} /></Pressable>
+    </Pressable>
   )
 }
 
