@@ -28,7 +28,7 @@ const Details = ({ card }: { card: Card }): ReactElement => {
         </Text>
         <Text variant="bodyMedium" style={muted}>{text.weekly}</Text>
       </View>
-      <Text variant="titleMedium" numberOfLines={2} style={!card.available && muted}>{card.title}</Text>
+      <Text variant="titleMedium" numberOfLines={2} style={[styles.title, !card.available && muted]}>{card.title}</Text>
       <Text variant="bodyMedium" style={muted}>{[card.approxArea, text.distance].filter(Boolean).join(' · ')}</Text>
       <View style={styles.facts}>
         {text.beds && <Fact icon="bed-outline">{text.beds}</Fact>}
@@ -47,7 +47,6 @@ export const HomeCard = memo(({ home }: { home: CardOrWithheld }): ReactElement 
     <View style={[styles.card, { borderColor: colours.outlineVariant, backgroundColor: home.available ? colours.surface : colours.surfaceVariant }]}>
       <Pressable
         role="link"
-        aria-label={home.withheld ? messages('noLongerAvailable') : describeCard(home).spoken}
         onPress={() => navigation.navigate('Listing', { id: home.id })}
         style={({ pressed }) => pressed && styles.pressed}
       >
@@ -88,5 +87,6 @@ const styles = StyleSheet.create({
   details: { gap: 2, padding: 14, paddingTop: 10 },
   rents: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: 8 },
   rent: { fontSize: 22, lineHeight: 30, fontWeight: '700' },
+  title: { fontWeight: '600', letterSpacing: 0 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 8 },
 })

@@ -31,7 +31,10 @@ export const ResultsScreen = ({ navigation, route: { params } }: ScreenProps<'Re
   const pull = usePullToRefresh(list.refetch)
   const refine: Refine = (change) => navigation.replaceParams(searchParamsOf({ ...terms, ...change }))
   const title = search?.placeLabel || terms.placeLabel || searchWords('homesToRent')
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
+  useLayoutEffect(() => navigation.setOptions({
+    title,
+    headerRight: () => !placeFault && <Button compact mode="text" icon="map-outline" onPress={() => navigation.navigate('Map', params)}>{searchWords('mapView')}</Button>,
+  }), [navigation, params, placeFault, title])
 
   if (placeFault) {
     return (
@@ -64,7 +67,6 @@ export const ResultsScreen = ({ navigation, route: { params } }: ScreenProps<'Re
       <View style={[styles.toolbar, { borderColor: colours.outlineVariant, backgroundColor: colours.surface }]}>
         <View style={styles.tools}>
           <FiltersButton compact terms={terms} search={search} refine={refine} style={styles.tool} />
-          <Button compact mode="outlined" icon="map-outline" aria-label={searchWords('mapView')} onPress={() => navigation.navigate('Map', searchParamsOf(search ?? terms))} style={styles.tool}>{searchWords('map')}</Button>
           {search && <SaveAlertButton search={search} style={styles.tool} />}
         </View>
       </View>
@@ -84,7 +86,7 @@ export const ResultsScreen = ({ navigation, route: { params } }: ScreenProps<'Re
 
 const styles = StyleSheet.create({
   toolbar: { borderBottomWidth: 1 },
-  tools: { ...COLUMN, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  tools: { ...COLUMN, flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
   tool: { flexGrow: 1 },
   end: { padding: GUTTER, textAlign: 'center' },
 })

@@ -4,7 +4,7 @@ export const frontWords = defineWords({
   title: 'Homes to rent, direct from landlords',
   promises: 'How it works',
   directTitle: 'Talk to the landlord',
-  direct: 'Send an enquiry in a few taps and carry on in Messages. There is no agent in between, and no fee to pay.',
+  direct: 'Send an enquiry in a few taps and carry on in Messages. Nobody stands in between, and there is no fee to pay.',
   factsTitle: 'See the facts first',
   facts: 'Rent, deposit, bills and council tax are on every home’s page. The full address follows when you enquire.',
   alertsTitle: 'Hear about new homes',

@@ -17,9 +17,9 @@ import { frontWords } from '@/lang/front'
 const PROMISES = [['direct', <ChatOutlined />], ['facts', <FactCheckOutlined />], ['alerts', <NotificationsOutlined />]] as const
 
 const Hero = (): ReactElement => (
-  <Box sx={{ pt: { xs: 4, md: 9 }, bgcolor: COLOURS.ink, textAlign: 'center' }}>
+  <Box sx={{ pt: { xs: 3, md: 9 }, bgcolor: COLOURS.ink, textAlign: 'center' }}>
     <Typography sx={{ px: 2, color: COLOURS.accent, fontSize: { xs: '1.0625rem', md: '1.5rem' }, fontWeight: 600 }}>{searchWords('tagline')}</Typography>
-    <Typography variant="h1" sx={{ mt: 1, mb: { xs: 2, md: 4 }, px: 2, color: COLOURS.paper, fontSize: { xs: '2.125rem', md: '3.5rem' }, letterSpacing: '-0.02em', lineHeight: 1.1 }}>{searchWords('headline')}</Typography>
+    <Typography variant="h1" sx={{ mt: 1, mb: { xs: 2, md: 4 }, px: 2, color: COLOURS.paper, fontSize: { xs: '2.125rem', md: '3.5rem' }, letterSpacing: '-0.02em', lineHeight: 1.1, textWrap: 'balance' }}>{searchWords('headline')}</Typography>
     <Terrace />
   </Box>
 )
@@ -53,7 +53,7 @@ const FrontPage = (): ReactElement => {
   return (
     <>
       <Hero />
-      <Box sx={{ position: 'relative', maxWidth: 960, mx: 'auto', mt: { xs: -12, md: -6 }, px: { xs: 2, md: 3 } }}><SearchCard /></Box>
+      <Box sx={{ position: 'relative', maxWidth: 960, mx: 'auto', mt: { xs: -3, md: -6 }, px: { xs: 2, md: 3 } }}><SearchCard /></Box>
       <Box sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: { xs: 4, md: 5 }, maxWidth: 'lg', mx: 'auto', px: { xs: 2, md: 3 }, pt: { xs: 3, md: 5 }, pb: 6 }}>
         <RecentSearches />
         <PopularPlaces />

@@ -57,7 +57,7 @@ const ResultsPage = (): ReactElement => {
             <Box sx={{ flex: '1 1 13rem', minWidth: 0 }}><ResultsHeading count={list.data?.count} search={search} /></Box>
             <Button component={Link} to={otherView} preventScrollReset variant="outlined" startIcon={onMap ? <FormatListBulleted /> : <MapOutlined />}>{searchWords(onMap ? 'list' : 'map')}</Button>
             <ChoiceField hideLabel label={searchWords('sort')} choices={SORT_CHOICES} value={terms.sort} onChange={(sort) => refine({ sort })} sx={{ flex: { xs: '1 1 8rem', md: '0 0 10.5rem' } }} />
-            {search && <SaveAlertButton search={search} />}
+            <Box sx={{ display: 'grid', minWidth: 'min(100%, 10rem)' }}>{search && <SaveAlertButton search={search} />}</Box>
           </Box>
           <FilterChips filters={terms.filters} onChange={applyFilters} />
           {search && <RadiusHint place={search} radius={search.radiusMiles} />}

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: 12 },
   fill: { flex: 1 },
   bed: { flexGrow: 1, paddingHorizontal: 2 },
-  type: { flexGrow: 1, minWidth: '30%' },
+  type: { flexGrow: 1, minWidth: '31%' },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET + 4 },
 })

@@ -47,7 +47,7 @@ export const FiltersSheet = ({ terms, search, refine, onClose }: FiltersProps & 
 }
 
 const styles = StyleSheet.create({
-  count: { textAlign: 'center' },
+  count: { fontWeight: '600', textAlign: 'center' },
   buttons: { flexDirection: 'row', gap: 10 },
   apply: { flex: 1 },
 })

@@ -10,7 +10,7 @@ export const PlaceRow = ({ icon, label, detail, onPress }: { icon?: GlyphName, l
     <View style={styles.row}>
       {icon && <Glyph name={icon} size={22} />}
       <View style={styles.text}>
-        <Text variant="titleMedium">{label}</Text>
+        <Text variant="titleMedium" style={styles.label}>{label}</Text>
         <Text variant="bodyMedium" style={{ color: useColours().onSurfaceVariant }}>{detail}</Text>
       </View>
     </View>
@@ -20,4 +20,5 @@ export const PlaceRow = ({ icon, label, detail, onPress }: { icon?: GlyphName, l
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: 14, paddingVertical: 8 },
   text: { flex: 1 },
+  label: { fontWeight: '600', letterSpacing: 0 },
 })

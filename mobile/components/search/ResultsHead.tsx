@@ -22,7 +22,7 @@ export const ResultsHead = ({ search, count, refine }: { search: Search, count?:
         <Text style={styles.count}>{count === undefined ? searchWords('homesToRent') : formatHomeCount(count)}</Text>
         {count !== undefined && ` ${describeArea(search)}`}
       </Text>
-      {hint && <Text variant="bodyMedium" style={muted}>{hint}</Text>}
+      {hint && <Text variant="bodyMedium" style={[styles.hint, muted]}>{hint}</Text>}
       <FilterChips filters={search.filters} refine={refine} />
       {count !== 0 && (
         <ChipRow tight role="radiogroup" label={searchWords('sort')}>
@@ -36,5 +36,6 @@ export const ResultsHead = ({ search, count, refine }: { search: Search, count?:
 const styles = StyleSheet.create({
   head: { ...COLUMN, gap: 10, paddingHorizontal: GUTTER, paddingVertical: 4 },
   count: { fontSize: 18, lineHeight: 26, fontWeight: '700' },
+  hint: { marginTop: -8 },
   sort: { flexGrow: 1, paddingHorizontal: 6 },
 })

@@ -23,7 +23,7 @@ export const ChoiceField = <Value extends string | number>({ choices, value, onC
         value={value}
         onChange={({ target }) => onChange(choices[target.selectedIndex]?.value ?? value)}
         error={Boolean(faultId)}
-        input={<OutlinedInput size={large ? 'medium' : 'small'} sx={{ minHeight: TOUCH_TARGET }} />}
+        input={<OutlinedInput size={large ? 'medium' : 'small'} sx={{ 'minHeight': TOUCH_TARGET, '& svg': { right: 6 } }} />}
         inputProps={{ id, 'aria-describedby': faultId }}
       >
         {choices.map((choice) => <option key={choice.value} value={choice.value}>{choice.label}</option>)}

@@ -12,5 +12,5 @@ export const RadiusField = (props: { value: Radius, onChange: (radius: Radius) =
 /** Says so when the radius leaves out part of the place. */
 export const RadiusHint = ({ place, radius }: { place?: SearchPlace, radius: Radius }): ReactElement | null => {
   const hint = radiusHint(place, radius)
-  return hint ? <Box aria-live="polite" sx={{ mt: 1, color: 'text.secondary', fontSize: '0.875rem' }}>{hint}</Box> : null
+  return hint ? <Box aria-live="polite" sx={{ color: 'text.secondary', fontSize: '0.875rem' }}>{hint}</Box> : null
 }

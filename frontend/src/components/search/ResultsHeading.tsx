@@ -12,7 +12,7 @@ export const ResultsHeading = ({ count, search }: { count?: number, search?: Sea
     <Typography variant="h1" sx={{ fontSize: { xs: '1.25rem', md: '1.5rem' } }}>
       {count === undefined ? searchWords('homesToRent') : formatHomeCount(count)}
       {' '}
-      <Box component="span" sx={{ display: 'block', minHeight: '1.5em', color: 'text.secondary', fontSize: '0.9375rem', fontWeight: 400, lineHeight: 1.5 }}>
+      <Box component="span" sx={{ display: 'block', minHeight: { xs: '2.6em', sm: '1.3em' }, mt: 0.25, color: 'text.secondary', fontSize: { xs: '0.875rem', md: '1rem' }, fontWeight: 400, lineHeight: 1.3 }}>
         {count !== undefined && search && describeArea(search)}
       </Box>
     </Typography>

@@ -1,7 +1,7 @@
 import SearchIcon from '@mui/icons-material/Search'
 import Box from '@mui/material/Box'
 import Button from '@mui/material/Button'
-import type { FormEvent, ReactElement, ReactNode } from 'react'
+import { useId, type FormEvent, type ReactElement, type ReactNode } from 'react'
 import { common } from '@latchkey/client/lang/common'
 import type { Refine } from '@latchkey/client/search/offers'
 import { pickedRadius } from '@latchkey/client/search/radiusChoice'
@@ -22,6 +22,7 @@ interface SearchBarProps {
 
 /** The place and radius over the results. Choosing either searches at once, with the same filters. */
 export const SearchBar = ({ terms, search, refine, children }: SearchBarProps): ReactElement => {
+  const formId = useId()
   const entry = usePlaceEntry(search ?? terms.placeLabel)
   const goTo = (place?: SearchPlace): void => place && refine(searchOf(place, { ...terms, radiusMiles: pickedRadius(search) }))
   const submit = (event: FormEvent): void => {
@@ -30,18 +31,16 @@ export const SearchBar = ({ terms, search, refine, children }: SearchBarProps): 
   }
   return (
     <Box sx={{ borderBottom: 1, borderColor: 'divider', bgcolor: COLOURS.paper }}>
-      <Box role="search" sx={{ display: 'grid', gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 15rem' }, alignItems: 'start', gap: 1, maxWidth: 'lg', mx: 'auto', px: { xs: 2, md: 3 }, py: 1.5 }}>
-        <Box component="form" onSubmit={submit} sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr) auto', alignItems: 'start', gap: 1 }}>
-          <PlaceField hideLabel entry={entry} onChoose={goTo} />
-          <Button type="submit" variant="contained" aria-label={common('search')} aria-busy={entry.resolving} sx={{ gap: 1, minWidth: TOUCH_TARGET, px: { xs: 1.25, md: 2.5 } }}>
-            <SearchIcon />
-            <Box component="span" sx={{ display: { xs: 'none', md: 'inline' } }}>{common('search')}</Box>
-          </Button>
-        </Box>
-        <Box sx={{ 'display': 'flex', 'flexWrap': 'wrap', 'gap': 1, '& > div': { flex: '1 1 10rem' } }}>
+      <Box role="search" sx={{ display: 'grid', gridTemplateColumns: { xs: 'minmax(0, 1fr) auto', md: 'minmax(0, 1fr) 15rem auto' }, alignItems: 'start', gap: 1, maxWidth: 'lg', mx: 'auto', px: { xs: 2, md: 3 }, py: 1.5 }}>
+        <form id={formId} onSubmit={submit}><PlaceField hideLabel entry={entry} onChoose={goTo} /></form>
+        <Box sx={{ 'display': 'flex', 'flexWrap': 'wrap', 'gap': 1, 'gridArea': { xs: '2 / span 2', md: 'auto' }, '& > div': { flex: '1 1 10rem' } }}>
           <RadiusField hideLabel value={terms.radiusMiles ?? defaultRadius(search)} onChange={(radiusMiles) => refine({ radiusMiles })} />
           {children}
         </Box>
+        <Button type="submit" form={formId} variant="contained" aria-label={common('search')} aria-busy={entry.resolving} sx={{ gap: 1, minWidth: TOUCH_TARGET, px: { xs: 1.25, md: 2.5 } }}>
+          <SearchIcon />
+          <Box component="span" sx={{ display: { xs: 'none', md: 'inline' } }}>{common('search')}</Box>
+        </Button>
       </Box>
     </Box>
   )

@@ -21,7 +21,7 @@ export const SearchCard = (): ReactElement => {
     void form.submit()
   }
   return (
-    <Box component="form" role="search" onSubmit={submit} sx={{ p: { xs: 2, md: 3 }, borderRadius: 1, bgcolor: COLOURS.paper, boxShadow: '0 4px 24px rgb(26 26 26 / 18%)' }}>
+    <Box component="form" role="search" onSubmit={submit} sx={{ display: 'grid', gap: 1, p: { xs: 2, md: 3 }, borderRadius: 1, bgcolor: COLOURS.paper, boxShadow: '0 4px 24px rgb(26 26 26 / 18%)' }}>
       <Box sx={{ display: 'grid', gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 13rem auto' }, alignItems: 'start', gap: 1.5 }}>
         <PlaceField large entry={form.entry} />
         <RadiusField large value={form.radius} onChange={form.setRadius} />

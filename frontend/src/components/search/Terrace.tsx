@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { COLOURS } from '@latchkey/web-ui/theme'
 
 const HEIGHT = 190
+const WIDEST_SCREEN = 5_120
 const STOREY = 30
 const BAY = 24
 
@@ -23,7 +24,7 @@ STREET.forEach(([bays, storeys, gabled], house) => {
 
 /** A terrace at dusk, along the foot of the hero. It is drawn, so the first page waits for no picture. */
 export const Terrace = (): ReactElement => (
-  <Box component="svg" aria-hidden sx={{ display: 'block', width: '100%', height: HEIGHT }}>
+  <Box component="svg" aria-hidden viewBox={`0 0 ${WIDEST_SCREEN} ${HEIGHT}`} preserveAspectRatio="xMidYMax slice" sx={{ display: 'block', width: '100%', height: { xs: HEIGHT * 0.55, md: HEIGHT } }}>
     <pattern id="terrace" x="50%" width={width} height={HEIGHT} patternUnits="userSpaceOnUse">
       <path d={paths.walls[0]} fill="#2b2b2b" />
       <path d={paths.walls[1]} fill="#363636" />

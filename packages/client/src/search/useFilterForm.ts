@@ -21,7 +21,12 @@ export const useFilterForm = (applied: Filters): FilterForm => {
     setEdit(undefined)
   }
   const draft = edit?.draft ?? draftOf(applied)
-  return { draft, ...readDraft(draft), change: (fields) => setEdit({ over, draft: { ...draft, ...fields } }) }
+  const change = (fields: Partial<FilterDraft>): void => {
+    const next = { ...draft, ...fields }
+    // The fields show a pound sign of their own.
+    setEdit({ over, draft: { ...next, minRent: next.minRent.replace('£', ''), maxRent: next.maxRent.replace('£', '') } })
+  }
+  return { draft, ...readDraft(draft), change }
 }
 
 /** A sentence that says how many homes a search would find with these filters. `settled` is false while it is still the last one's. */

@@ -2,7 +2,7 @@ import { defineWords } from '@latchkey/contract/lang/defineWords'
 
 /** What the app and the website both say about searching. */
 export const searchWords = defineWords({
-  tagline: 'No agents. No admin fees.',
+  tagline: 'Homes across the UK. No admin fees.',
   headline: 'Rent direct from the landlord',
   place: 'Town, area or postcode',
   placeExample: 'Leeds, Clapham or LS6',
@@ -11,7 +11,7 @@ export const searchWords = defineWords({
   suggestions: 'Suggested places',
   suggestionCount: { one: '1 place suggested', other: '%{count} places suggested' },
   radius: 'Search radius',
-  coversLess: 'This radius covers only part of %{place}. Choose “This area only” for all of it.',
+  coversLess: 'This radius covers only part of %{place}.',
   recent: 'Recent searches',
   clearRecent: 'Clear',
   clearRecentLabel: 'Clear recent searches',
@@ -21,7 +21,7 @@ export const searchWords = defineWords({
   filtersWithCount: { zero: 'Filters', one: 'Filters (1)', other: 'Filters (%{count})' },
   activeFilters: 'Active filters',
   removeFilter: 'Remove filter: %{filter}',
-  rent: 'Rent is for a month.',
+  rent: 'Rent for a calendar month',
   minRent: 'Min rent',
   maxRent: 'Max rent',
   noMin: 'No min',
@@ -39,8 +39,8 @@ export const searchWords = defineWords({
   matchCount: { zero: 'No homes match', one: '1 home matches', other: '%{count} homes match' },
   counting: 'Counting homes…',
   countUnknown: 'We can’t count the homes just now',
-  countNeedsPlace: 'Choose a place to see how many homes match',
-  countNeedsFix: 'Correct the filters to see how many homes match',
+  countNeedsPlace: 'Choose a place to count its homes',
+  countNeedsFix: 'Check the filters above',
 
   sort: 'Sort',
   list: 'List',
@@ -49,7 +49,7 @@ export const searchWords = defineWords({
   changeSearch: 'Change search',
   thisPoint: 'this point',
   whereTitle: 'Where do you want to live?',
-  noHomesTitle: 'Nothing here yet',
+  noHomesTitle: 'Nothing found',
   noHomes: 'No homes match. Try a wider radius or fewer filters.',
   offerRadius: '%{radius}: %{homes}',
   offerWithout: 'Without “%{filter}”: %{homes}',
