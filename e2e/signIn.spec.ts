@@ -1,7 +1,7 @@
 import { newEmail } from '../backend/__tests__/support/callers'
 import { expect, test } from './support/fixtures'
 import { inspect } from './support/inspect'
-import { askForCode, completeSignIn, openTab, signInToSite } from './support/signIn'
+import { askForCode, completeSignIn, openTab, signInToApp, signInToSite } from './support/signIn'
 
 const otherThan = (code) => code === '111111' ? '222222' : '111111'
 
@@ -64,4 +64,12 @@ test('the app\'s web build does not borrow the website\'s session', async ({ sit
   await site.getByRole('button', { name: 'Sign in' }).click()
   await completeSignIn(site, server)
   await inspect(site, 'app-wide-shortlist-empty')
+})
+
+test('an expired token is refreshed unseen', async ({ app, server }) => {
+  await signInToApp(app, server)
+  const expired = { status: 401, json: { code: 'token_expired', message: 'Expired' } }
+  await app.route('**/api/shortlist*', (route) => route.fulfill(expired), { times: 1 })
+  await Promise.all([app.waitForResponse('**/auth/refresh'), openTab(app, 'Shortlist')])
+  await expect(app.getByRole('button', { name: 'Search for homes' })).toBeVisible()
 })
