@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { common } from '@latchkey/client/lang/common'
 import { useConversation } from '@latchkey/client/messaging/useConversation'
 import { usePush } from '@latchkey/client/push/usePush'
@@ -11,6 +10,7 @@ import { Loadable } from '@/components/Loadable'
 import { MembersOnly } from '@/components/MembersOnly'
 import { ConversationFoot } from '@/components/messaging/ConversationFoot'
 import { ConversationMenu } from '@/components/messaging/ConversationMenu'
+import { FootBar } from '@/components/messaging/FootBar'
 import { HomeLink } from '@/components/messaging/HomeLink'
 import { Timeline } from '@/components/messaging/Timeline'
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen'
@@ -20,11 +20,9 @@ import { COLUMN, GUTTER, useColours } from '@/theme'
 
 const OpenConversation = ({ conversation }: { conversation: Conversation }): ReactElement => {
   const colours = useColours()
-  const { bottom } = useSafeAreaInsets()
-  // The keyboard leaves a small phone no room for the home as well as the messages, and covers the home bar.
+  // The keyboard leaves a small phone no room for the home as well as the messages.
   const typing = useKeyboardOpen()
   const { listing } = conversation
-  const bar = { backgroundColor: colours.surface, borderColor: colours.outlineVariant }
 
   // Waiting for a reply is when notifications make sense, so this is where the system is asked.
   const { permission, ask } = usePush(pushDevice)
@@ -37,7 +35,7 @@ const OpenConversation = ({ conversation }: { conversation: Conversation }): Rea
   return (
     <AboveKeyboard>
       {!typing && (
-        <View style={[styles.head, bar]}>
+        <View style={[styles.head, { backgroundColor: colours.surface, borderColor: colours.outlineVariant }]}>
           <View style={styles.home}>
             <HomeLink listing={listing} />
             {!listing.withheld && listing.addressFull && <RevealedAddress compact addressFull={listing.addressFull} postcode={listing.postcode ?? ''} />}
@@ -45,9 +43,7 @@ const OpenConversation = ({ conversation }: { conversation: Conversation }): Rea
         </View>
       )}
       <Timeline conversation={conversation} />
-      <View style={[styles.foot, bar, { paddingBottom: typing ? 0 : bottom }]}>
-        <View style={styles.controls}><ConversationFoot conversation={conversation} /></View>
-      </View>
+      <FootBar><ConversationFoot conversation={conversation} /></FootBar>
       <ConversationMenu conversation={conversation} />
     </AboveKeyboard>
   )
@@ -62,6 +58,4 @@ export const ConversationScreen = ({ route }: ScreenProps<'Conversation'>): Reac
 const styles = StyleSheet.create({
   head: { borderBottomWidth: 1 },
   home: { ...COLUMN, paddingLeft: GUTTER, paddingRight: 8, paddingTop: 8, paddingBottom: 4 },
-  foot: { borderTopWidth: 1 },
-  controls: { ...COLUMN, gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
 })

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   bubble: { maxWidth: '100%', paddingHorizontal: 12, paddingVertical: 8, borderWidth: 1, borderRadius: RADIUS },
   detail: { paddingTop: 8 },
   firstDetail: { marginTop: 8, borderTopWidth: StyleSheet.hairlineWidth },
-  actions: { flexDirection: 'row', gap: 8 },
+  actions: { flexDirection: 'row', gap: 8, marginTop: 2 },
 })

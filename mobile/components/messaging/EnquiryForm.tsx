@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useRef, type ComponentProps, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { choicesFor, PET_CHOICES, questionLabel } from '@latchkey/client/messaging/enquiryDraft'
 import { useEnquiry, type EnquiryField } from '@latchkey/client/messaging/useEnquiry'
@@ -7,44 +7,69 @@ import { enquiryWords as words } from '@latchkey/client/messaging/words'
 import { ukToday } from '@latchkey/contract/lang/format'
 import { answerField } from '@latchkey/contract/rules/answers'
 import type { Listing } from '@latchkey/contract/schemas/listingViews'
+import { AboveKeyboard } from '@/components/AboveKeyboard'
 import { Button } from '@/components/Button'
 import { ErrorText } from '@/components/ErrorText'
 import { Field } from '@/components/Field'
 import { Heading } from '@/components/Heading'
-import { ScrollScreen } from '@/components/ScrollScreen'
 import { DayPicker } from '@/platform/DayPicker'
-import { useColours } from '@/theme'
+import { COLUMN, GUTTER, useColours } from '@/theme'
 import { ChoiceField } from './ChoiceField'
+import { FootBar } from './FootBar'
 import { HomeLink } from './HomeLink'
 
 const TextAnswer = ({ onChange, ...field }: EnquiryField & Omit<ComponentProps<typeof Field>, 'onChange'>): ReactElement => <Field {...field} onChangeText={onChange} />
 
+const DayAnswer = ({ label, error, ...day }: EnquiryField & { label: string }): ReactElement => (
+  <View style={styles.field}>
+    <Text aria-hidden variant="titleSmall">{label}</Text>
+    <DayPicker label={label} earliest={ukToday()} {...day} />
+    {error && <ErrorText>{error}</ErrorText>}
+  </View>
+)
+
+/** Send stays in view, since most enquiries need no typing. */
 export const EnquiryForm = ({ listing }: { listing: Listing }): ReactElement => {
   const colours = useColours()
   const { field, send, sending, failure } = useEnquiry(listing)
-  const { error: moveInFault, ...moveIn } = field('moveIn')
+  const scroller = useRef<ScrollView>(null)
+  const content = useRef<View>(null)
+  const places = useRef(new Map<string, View | null>())
+
+  const place = (name: string, draw: (field: EnquiryField) => ReactElement): ReactElement =>
+    <View key={name} collapsable={false} ref={(view) => void places.current.set(name, view)}>{draw(field(name))}</View>
+  const submit = (): void => {
+    const faults = send()
+    const [, first] = [...places.current].find(([name]) => name in faults) ?? []
+    if (content.current) {
+      first?.measureLayout(content.current, (_left, top) => scroller.current?.scrollTo({ y: top - GUTTER }))
+    }
+  }
+
   return (
-    <ScrollScreen>
-      <HomeLink listing={listing} />
-      <TextAnswer label={words('message', { name: listing.owner.displayName })} multiline numberOfLines={4} {...field('body')} />
-      <TextAnswer label={words('name')} hint={words('nameHint')} autoComplete="name" autoCapitalize="words" {...field('displayName')} />
-      {listing.questions.length > 0 && <Heading>{words('questions')}</Heading>}
-      {listing.questions.map((question) => question.kind === 'text'
-        ? <TextAnswer key={question.id} label={questionLabel(question)} multiline numberOfLines={2} {...field(answerField(question.id))} />
-        : <ChoiceField key={question.id} label={questionLabel(question)} choices={choicesFor(question)} {...field(answerField(question.id))} />)}
-      <Heading>{words('aboutYou')}</Heading>
-      <View style={styles.field}>
-        <Text aria-hidden variant="titleSmall">{words('moveIn')}</Text>
-        <DayPicker label={words('moveIn')} earliest={ukToday()} {...moveIn} />
-        {moveInFault && <ErrorText>{moveInFault}</ErrorText>}
-      </View>
-      <TextAnswer label={words('household')} inputMode="numeric" {...field('householdSize')} />
-      <ChoiceField label={words('pets')} choices={PET_CHOICES} {...field('pets')} />
-      {failure && <ErrorText>{failure}</ErrorText>}
-      <Button loading={sending} onPress={send}>{words('send')}</Button>
-      <Text variant="bodyMedium" style={[styles.promise, { color: colours.onSurfaceVariant }]}>{words('promise')}</Text>
-    </ScrollScreen>
+    <AboveKeyboard>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <View ref={content} collapsable={false} style={styles.content}>
+          <HomeLink listing={listing} />
+          <Text variant="bodyMedium" style={{ color: colours.onSurfaceVariant }}>{words('promise')}</Text>
+          {place('body', (given) => <TextAnswer label={words('message', { name: listing.owner.displayName })} multiline numberOfLines={4} {...given} />)}
+          {place('displayName', (given) => <TextAnswer label={words('name')} hint={words('nameHint')} autoComplete="name" autoCapitalize="words" {...given} />)}
+          {listing.questions.length > 0 && <Heading>{words('questions')}</Heading>}
+          {listing.questions.map((question) => place(answerField(question.id), (given) => question.kind === 'text'
+            ? <TextAnswer label={questionLabel(question)} multiline numberOfLines={2} {...given} />
+            : <ChoiceField label={questionLabel(question)} choices={choicesFor(question)} {...given} />))}
+          <Heading>{words('aboutYou')}</Heading>
+          {place('moveIn', (given) => <DayAnswer label={words('moveIn')} {...given} />)}
+          {place('householdSize', (given) => <TextAnswer label={words('household')} inputMode="numeric" {...given} />)}
+          <ChoiceField label={words('pets')} choices={PET_CHOICES} {...field('pets')} />
+        </View>
+      </ScrollView>
+      <FootBar>
+        {failure && <ErrorText>{failure}</ErrorText>}
+        <Button loading={sending} onPress={submit}>{words('send')}</Button>
+      </FootBar>
+    </AboveKeyboard>
   )
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 }, promise: { textAlign: 'center' } })
+const styles = StyleSheet.create({ content: { ...COLUMN, gap: GUTTER, padding: GUTTER }, field: { gap: 6 } })

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { subjectOf } from '@latchkey/client/messaging/inboxRow'
-import { conversationWords } from '@latchkey/client/messaging/words'
 import type { ListingOrWithheld } from '@latchkey/contract/schemas/listingViews'
 import { Glyph } from '@/components/Glyph'
 import { TOUCH_TARGET, useColours } from '@/theme'
@@ -16,7 +15,7 @@ export const HomeLink = ({ listing }: { listing: ListingOrWithheld }): ReactElem
   const { title, photoUrl, notice, facts } = subjectOf(listing)
   const caption = notice ?? facts
   return (
-    <TouchableRipple role="link" aria-label={[conversationWords('viewHome', { title }), caption].filter(Boolean).join(', ')} onPress={() => navigation.navigate('Listing', { id: listing.id }, { pop: true })}>
+    <TouchableRipple role="link" onPress={() => navigation.navigate('Listing', { id: listing.id }, { pop: true })}>
       <View style={styles.row}>
         <Thumbnail url={photoUrl} size={TOUCH_TARGET} />
         <View style={styles.fill}>

@@ -14,7 +14,7 @@ export const InboxItem = memo(({ conversation }: { conversation: ConversationSum
   const row = inboxRowOf(conversation)
   const quiet = { color: colours.onSurfaceVariant }
   return (
-    <TouchableRipple role="button" aria-label={row.label} onPress={() => navigation.navigate('Conversation', { id })} style={[styles.item, { backgroundColor: colours.surface, borderColor: colours.outlineVariant }]}>
+    <TouchableRipple role="button" onPress={() => navigation.navigate('Conversation', { id })} style={[styles.item, { backgroundColor: colours.surface, borderColor: colours.outlineVariant }]}>
       <View style={styles.row}>
         <Thumbnail url={row.photoUrl} size={64} />
         <View style={styles.fill}>
@@ -25,7 +25,7 @@ export const InboxItem = memo(({ conversation }: { conversation: ConversationSum
           <Text variant="bodyMedium" numberOfLines={1} style={quiet}>{[row.notice, row.title].filter(Boolean).join(' · ')}</Text>
           <View style={styles.line}>
             <Text variant="bodyMedium" numberOfLines={1} style={[styles.fill, unread > 0 ? styles.bold : quiet]}>{row.snippet}</Text>
-            {unread > 0 && <Text style={[styles.badge, styles.bold, { backgroundColor: colours.primary, color: colours.onPrimary }]}>{unread}</Text>}
+            {unread > 0 && <Text role="img" aria-label={row.unreadLabel} style={[styles.badge, styles.bold, { backgroundColor: colours.primary, color: colours.onPrimary }]}>{unread}</Text>}
           </View>
         </View>
       </View>

@@ -27,7 +27,7 @@ const Item = ({ conversation }: { conversation: ConversationSummary }): ReactEle
   const open = pathname === conversationPath(id)
   return (
     <li>
-      <ListItemButton component={Link} to={conversationPath(id) + search} divider selected={open} aria-current={open && 'page'} aria-label={row.label} sx={{ 'gap': 1.5, 'py': 1.5, '&.Mui-focusVisible': { outlineOffset: -2 } }}>
+      <ListItemButton component={Link} to={conversationPath(id) + search} divider selected={open} aria-current={open && 'page'} sx={{ 'gap': 1.5, 'py': 1.5, '&.Mui-focusVisible': { outlineOffset: -2 } }}>
         <Thumbnail url={row.photoUrl} size={64} />
         <Box sx={{ flex: 1, minWidth: 0 }}>
           <Box sx={LINE}>
@@ -37,7 +37,7 @@ const Item = ({ conversation }: { conversation: ConversationSummary }): ReactEle
           <Typography noWrap variant="body2" color="textSecondary">{[row.notice, row.title].filter(Boolean).join(' · ')}</Typography>
           <Box sx={LINE}>
             <Typography noWrap variant="body2" sx={{ flex: 1, ...unread > 0 && { fontWeight: 700, color: COLOURS.ink } }}>{row.snippet}</Typography>
-            <UnreadCount count={unread} />
+            {unread > 0 && <Box role="img" aria-label={row.unreadLabel} sx={LINE}><UnreadCount count={unread} /></Box>}
           </Box>
         </Box>
       </ListItemButton>

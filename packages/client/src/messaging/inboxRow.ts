@@ -18,8 +18,8 @@ export interface InboxRow extends Subject {
   name: string
   snippet: string
   when: string
-  /** The whole row in one breath, for screen readers. */
-  label: string
+  /** What the badge means, for screen readers. */
+  unreadLabel: string
 }
 
 const SNIPPET_LENGTH = 140
@@ -39,6 +39,5 @@ export const inboxRowOf = ({ listing, otherParty, lastMessage, lastMessageAt, un
   const body = lastMessage?.body.replace(/\s+/g, ' ').slice(0, SNIPPET_LENGTH) ?? ''
   const snippet = lastMessage && lastMessage.senderId !== otherParty.id ? inboxWords('yours', { body }) : body
   const when = formatDate(lastMessageAt, 'yyyy-MM-dd') === ukToday() ? formatClock(lastMessageAt) : nameDay(lastMessageAt, 'd MMM')
-  const label = [name, unread > 0 && inboxWords('unread', { count: unread }), subject.title, subject.notice, snippet, when].filter(Boolean).join(', ')
-  return { ...subject, name, snippet, when, label }
+  return { ...subject, name, snippet, when, unreadLabel: inboxWords('unread', { count: unread }) }
 }

@@ -19,7 +19,8 @@ export interface EnquiryField { value: string, onChange: (value: string) => void
 export interface EnquiryForm {
   /** `name` is the field's name on the server, such as `body` or `answerField(id)`. */
   field: (name: string) => EnquiryField
-  send: () => void
+  /** @returns the faults that stopped it, if any. */
+  send: () => FieldErrors
   sending: boolean
   /** Why it has not gone, to show beside the button. */
   failure?: string
@@ -55,9 +56,11 @@ export const useEnquiry = (listing: Listing): EnquiryForm => {
     field: (name) => ({ value: draft[name] ?? '', onChange: (value) => editDraft(draftName, { [name]: value }), error: faults[name] }),
     send: () => {
       setTried(true)
-      if (checked.ok) {
-        enquiry.mutate(checked.value)
+      if (!checked.ok) {
+        return checked.fields
       }
+      enquiry.mutate(checked.value)
+      return {}
     },
     sending: enquiry.isPending,
     failure: count > 0 ? words('fix', { count }) : refusal?.status === 400 ? words('changed') : refusal?.message,

@@ -19,7 +19,6 @@ export const conversationWords = defineWords({
   thread: 'Messages with %{name}',
   back: 'All messages',
   menu: 'Conversation options',
-  viewHome: 'View this home: %{title}',
   report: 'Report conversation',
   block: 'Block user',
   blockTitle: 'Block %{name}?',
