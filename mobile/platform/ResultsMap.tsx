@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import MapView, { Circle, Marker, Polygon } from 'react-native-maps'
 import { pinText } from '@latchkey/client/map/groupPins'
@@ -17,11 +17,14 @@ export const ResultsMap = ({ area: { centre, bounds, miles }, pins, chosen, onCh
   const colours = useColours()
   const [region, setRegion] = useState(() => regionOf(bounds))
   const groups = useVisiblePins(pins, viewOf(region, useWindowDimensions().width))
+  const map = useRef<MapView>(null)
+  // The list of a pin's homes takes most of the map's room.
+  useEffect(() => chosen && map.current?.animateCamera({ center: coordinateOf(chosen) }), [chosen])
   const outline = { strokeColor: colours.primary, strokeWidth: 1.5, fillColor: `${colours.primary}0a` }
   const { south, west, north, east } = bounds
   const corners = [{ lat: south, lng: west }, { lat: north, lng: west }, { lat: north, lng: east }, { lat: south, lng: east }]
   return (
-    <MapView {...DISTRICT_MAP} testID="results-map" initialRegion={regionOf(bounds)} onRegionChangeComplete={setRegion} style={styles.map}>
+    <MapView {...DISTRICT_MAP} ref={map} moveOnMarkerPress={false} testID="results-map" initialRegion={regionOf(bounds)} onRegionChangeComplete={setRegion} style={styles.map}>
       {miles ? <Circle center={coordinateOf(centre)} radius={miles * METRES_A_MILE} {...outline} /> : <Polygon coordinates={corners.map(coordinateOf)} {...outline} />}
       {groups.map((group) => {
         const selected = isChosen(group, chosen)

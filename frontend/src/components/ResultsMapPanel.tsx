@@ -8,7 +8,7 @@ import { ResultsMap } from '@latchkey/map/ResultsMap'
 import { Loadable } from '@latchkey/web-ui/Loadable'
 import { PinHomes } from './map/PinHomes'
 
-const HEIGHT = { xs: 'max(20rem, 62vh)', md: 'max(26rem, 72vh)' }
+const HEIGHT = { xs: 'max(20rem, 62vh)', md: 'max(26rem, 68vh)' }
 
 /** Every match of a search on the map, with the homes of a chosen pin beside it or, on a phone, below. */
 export const ResultsMapPanel = ({ search }: { search: SearchTerms }): ReactElement => {

@@ -1,5 +1,5 @@
 import { useEffect, type KeyboardEvent, type ReactElement } from 'react'
-import { Browser } from 'leaflet'
+import { Browser, type PanInsideOptions } from 'leaflet'
 import { useMapEvents } from 'react-leaflet'
 import { keepWithin } from '@latchkey/client/map/homeArea'
 import { mapWords } from '@latchkey/client/map/words'
@@ -21,13 +21,15 @@ export interface PinPickerProps {
 /** Each press moves the pin by one cell of the grid, the least that changes what is stored. */
 const ARROWS: Record<string, Point> = { ArrowUp: { lat: 1, lng: 0 }, ArrowDown: { lat: -1, lng: 0 }, ArrowLeft: { lat: 0, lng: -1 }, ArrowRight: { lat: 0, lng: 1 } }
 
+const IN_VIEW: PanInsideOptions = { padding: [70, 70] }
+
 const MovablePin = ({ origin, value, onChange, maxMiles }: PinPickerProps): ReactElement => {
   const pin = value ?? origin
   const { lat, lng } = pin
   const move = (to: Point): void => onChange(keepWithin(origin, maxMiles, { lat: to.lat, lng: to.lng }))
-  const map = useMapEvents({ click: ({ latlng }) => move(latlng) })
+  const map = useMapEvents({ click: ({ latlng }) => move(latlng), resize: () => map.panInside(pin, IN_VIEW) })
   useEffect(() => {
-    map.panInside({ lat, lng }, { padding: [70, 70] })
+    map.panInside({ lat, lng }, IN_VIEW)
   }, [map, lat, lng])
   const step = (event: KeyboardEvent): void => {
     const arrow = ARROWS[event.key]
