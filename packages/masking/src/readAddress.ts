@@ -52,13 +52,15 @@ const endsName = (terms: string[], index: number, length: number): boolean => {
 }
 
 /** Splits an address into numbers and phrases. Commas help, but many people leave them out. */
-const readPhrases = (addressFull: string): { phrases: Phrase[], numbers: string[] } => {
+const readPhrases = (addressFull: string, areas: string[]): { phrases: Phrase[], numbers: string[] } => {
   const phrases: Phrase[] = []
   const numbers: string[] = []
   let open: Phrase | undefined
   let numbered = false
   for (const terms of addressFull.replace(POSTCODE, ',').split(/[,;\n()]/).map(readTerms)) {
     open = undefined
+    // A line that is the area's name stays whole though it holds a type, and so does a town named for a saint: "Bury St Edmunds".
+    const isWhole = areas.includes(terms.join('')) || (phrases.length > 0 && !terms.some((term) => /\d/.test(term)) && terms.slice(1, -1).includes('st'))
     terms.forEach((term, index) => {
       if (isNumber(term, terms[index - 1])) {
         numbers.push(term)
@@ -71,7 +73,7 @@ const readPhrases = (addressFull: string): { phrases: Phrase[], numbers: string[
           numbered = false
         }
         open.words.push(term)
-        open = endsName(terms, index, open.words.length) ? undefined : open
+        open = !isWhole && endsName(terms, index, open.words.length) ? undefined : open
       }
     })
   }
@@ -113,10 +115,11 @@ const toName = (words: string[], places: Set<string>): Name => {
 
 /** Picks out what is private in an address, however it is punctuated. */
 export const readAddress = (addressFull: string, approxArea: string): Address => {
-  const { phrases, numbers } = readPhrases(addressFull)
-  const areas = approxArea.split(',').map(readTerms)
-  const { own, towns } = splitAtStreet(phrases, areas.map((area) => area.join('')))
-  const places = new Set([...areas.flat(), ...towns.flatMap(({ words }) => words)])
+  const areaWords = approxArea.split(',').map(readTerms)
+  const areas = areaWords.map((words) => words.join(''))
+  const { phrases, numbers } = readPhrases(addressFull, areas)
+  const { own, towns } = splitAtStreet(phrases, areas)
+  const places = new Set([...areaWords.flat(), ...towns.flatMap(({ words }) => words)])
   const names = own.flatMap(({ words }) => {
     // With no comma and no type, "12 Kingsway Leeds" runs on into its town.
     const end = words.findLastIndex((word) => !places.has(word) || typeSpelt(word)) + 1

@@ -172,6 +172,8 @@ export const HARDER_CASES = [
     'Opposite «91-93 Kirkstall Road»',
     'Kirkstall Lane has a station',
   ]],
+  ['106 Abbot Road, Bury St Edmunds, Suffolk', 'IP33 3UB', 'Westley, Suffolk', ['A house in Bury St Edmunds', 'At «106 Abbot Rd», Bury St Edmunds']],
+  ['4 Front Street, Chester-le-Street', 'DH3 3AW', 'Chester-le-Street, County Durham', ['Central Chester-le-Street', 'On «Front St», Chester-le-Street']],
   ['10 Downing Place, Cambridge CB2 3EL', 'CB2 3EL', 'Cambridge', [
     'Near Downing College',
     '«Ten Downing Pl»',
