@@ -16,6 +16,8 @@ const blockSize = (zoom: number): { columns: number, rows: number } => {
   return scale < 1 ? { columns: 1, rows: 1 } : { columns: 3 * scale, rows: 2 * scale }
 }
 
+const keyOf = (column: number, row: number): number => row * 360 * CELLS_PER_DEGREE + column
+
 const total = (pins: Pin[], valueOf: (pin: Pin) => number): number => pins.reduce((sum, pin) => sum + valueOf(pin) * pin.count, 0)
 
 const countOf = (pins: Pin[]): number => total(pins, () => 1)
@@ -34,12 +36,12 @@ const NEIGHBOURS = [-1, 0, 1].flatMap((across) => [-1, 0, 1].map((up) => [across
 export const groupPins = (pins: Pin[], mapZoom: number): PinGroup[] => {
   const zoom = Math.floor(Math.min(mapZoom, MAP_ZOOM.mostForRenters))
   const { columns, rows } = blockSize(zoom)
-  const blocks = new Map<string, Block>()
+  const blocks = new Map<number, Block>()
   for (const pin of pins) {
     const [column, row] = [Math.floor(Math.round(pin.lng * CELLS_PER_DEGREE) / columns), Math.floor(Math.round(pin.lat * CELLS_PER_DEGREE) / rows)]
-    const block = blocks.get(`${column},${row}`) ?? { column, row, pins: [], at: { x: 0, y: 0 }, confined: false }
+    const block = blocks.get(keyOf(column, row)) ?? { column, row, pins: [], at: { x: 0, y: 0 }, confined: false }
     block.pins.push(pin)
-    blocks.set(`${column},${row}`, block)
+    blocks.set(keyOf(column, row), block)
   }
   for (const block of blocks.values()) {
     const count = countOf(block.pins)
@@ -55,7 +57,7 @@ export const groupPins = (pins: Pin[], mapZoom: number): PinGroup[] => {
     block.confined = true
   }
   const isCrowded = ({ column, row, at, confined }: Block): boolean => !confined && NEIGHBOURS.some(([across, up]) => {
-    const other = blocks.get(`${column + across},${row + up}`)?.at
+    const other = blocks.get(keyOf(column + across, row + up))?.at
     return other && Math.abs(other.x - at.x) < PIN_ROOM && Math.abs(other.y - at.y) < PIN_ROOM
   })
   const all = [...blocks.values()]

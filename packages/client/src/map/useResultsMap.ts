@@ -8,7 +8,6 @@ import type { Card } from '@latchkey/contract/schemas/listingViews'
 import type { Pin } from '@latchkey/contract/schemas/search'
 import { api } from '../api/api'
 import type { Loading } from '../cache/loadState'
-import { KEEP_OFFLINE } from '../cache/queryClient'
 import { usePagedList, type Paging } from '../cache/usePagedList'
 import { searchWords } from '../search/words'
 import type { PinGroup } from './groupPins'
@@ -40,7 +39,8 @@ const fetchMap = async (terms: SearchTerms, signal: AbortSignal): Promise<Mapped
 export const useResultsMap = (terms: SearchTerms): ResultsMapState => {
   const query = matchQueryOf(terms)
   const searched = JSON.stringify(query)
-  const map = useQuery({ queryKey: ['pins', query], queryFn: ({ signal }) => fetchMap(terms, signal), placeholderData: keepPreviousData, ...KEEP_OFFLINE })
+  // Not kept on the device, where a large city's pins would crowd out saved homes and conversations.
+  const map = useQuery({ queryKey: ['pins', query], queryFn: ({ signal }) => fetchMap(terms, signal), placeholderData: keepPreviousData })
   const [choice, setChoice] = useState<{ searched: string, group?: PinGroup }>()
   return {
     // The last search's pins stand in while these load, but not while there is no connection to load them over.
