@@ -9,7 +9,7 @@ import { localGateway, pushDevice } from '@/platform/push'
 
 const isOnScreen = ({ conversationId }: PushMessage): boolean => {
   const route = navigator.getCurrentRoute()
-  return AppState.currentState === 'active' && route?.name === 'Conversation' && (route.params as { id: string }).id === conversationId
+  return AppState.currentState !== 'background' && route?.name === 'Conversation' && (route.params as { id: string }).id === conversationId
 }
 
 const notify = (message: PushMessage): void => {

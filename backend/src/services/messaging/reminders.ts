@@ -4,7 +4,7 @@ import { inTransaction } from '@/database/transaction'
 import { Conversation } from '@/models/Conversation'
 import { holdOpen } from '@/services/accounts/writeAs'
 import { loadHome } from '@/services/listings/homes'
-import { isBlockedEitherWay } from '@/services/safety/blocks'
+import { blocksBetween } from '@/services/safety/blocks'
 import { mailUnread } from './emails'
 import { seatAt } from './seats'
 
@@ -19,7 +19,7 @@ const remind = (_id: Types.ObjectId, side: Side): Promise<void> => inTransaction
   const { userId, otherId, unread } = seatAt(conversation, side)
   const user = await holdOpen(userId)
   const home = await loadHome(conversation.listingId)
-  if (user && home && !await isBlockedEitherWay(userId, otherId)) {
+  if (user && home && !(await blocksBetween(userId, otherId)).byMe) {
     await mailUnread(user, conversation, home, unread)
   }
 })
