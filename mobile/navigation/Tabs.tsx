@@ -5,6 +5,7 @@ import { common } from '@latchkey/client/lang/common'
 import { useUnreadTotal } from '@latchkey/client/messaging/useUnreadTotal'
 import { Glyph, type GlyphName } from '@/components/Glyph'
 import { underOfflineBanner } from '@/components/OfflineBanner'
+import { shellWords } from '@/lang/shell'
 import { AccountScreen } from '@/screens/AccountScreen'
 import { AlertsScreen } from '@/screens/AlertsScreen'
 import { MessagesScreen } from '@/screens/MessagesScreen'
@@ -20,7 +21,7 @@ const tab = (title: string, chosen: GlyphName, other: GlyphName, unread: number 
   title,
   tabBarIcon: ({ focused, color }) => <Glyph name={focused ? chosen : other} size={24} colour={color} />,
   tabBarBadge: unread || undefined,
-  tabBarAccessibilityLabel: unread ? common('unread', { label: title, number: unread }) : title,
+  tabBarAccessibilityLabel: unread ? shellWords('tabWithUnread', { title, number: unread }) : title,
 })
 
 export const Tabs = (): ReactElement => {
