@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { picture, publishHome } from '../backend/__tests__/support/publishing'
-import { expect, test } from './support/fixtures'
+import { expect, PHONE, test } from './support/fixtures'
 import { inspect } from './support/inspect'
 import { completeSignIn, signInToSite } from './support/signIn'
 
@@ -67,7 +67,7 @@ test('a new landlord publishes a home with photos and questions', async ({ site,
   const heic = { name: 'IMG_1.HEIC', mimeType: '', buffer: await readFile(new URL('../backend/__tests__/listings/fixtures/sideways.heic', import.meta.url)) }
   const notes = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('hello') }
   await addPhotos(site, [heic, await jpeg('a.jpg', 601, '#9bb58a'), notes, await jpeg('b.jpg', 602, '#d9b38c'), await jpeg('c.jpg', 603, '#8ca6d9')])
-  await expect(site.getByText('This file is not a JPEG, PNG, WebP, AVIF or HEIC photo.')).toBeVisible()
+  await expect(site.getByText('This file is not a JPEG, PNG, WebP, AVIF or HEIC photo.', { exact: true })).toBeVisible()
   await site.getByRole('button', { name: 'Move photo 4 earlier' }).focus()
   await site.keyboard.press('Enter')
   await site.keyboard.press('Enter')
@@ -86,9 +86,11 @@ test('a new landlord publishes a home with photos and questions', async ({ site,
   await expect(site.getByText('Some photos did not upload.')).toBeVisible()
   await inspect(site, 'listing-form', { fullPage: true })
   await press(site, 'Remove notes.jpg')
+  await expect(site.getByText('Some photos did not upload.')).toHaveCount(0)
 
   await press(site, 'See it as a stranger does')
   await expect(site.getByRole('dialog')).toContainText('a short walk from the park')
+  await expect(site.getByRole('dialog')).toContainText('Pat')
   await expect(site.getByRole('dialog')).not.toContainText('Alder')
   await inspect(site, 'listing-form-preview')
   await press(site, 'Back to the form')
@@ -132,7 +134,7 @@ test('the form follows each nation\'s rules, and asks for the pin where only the
   await expect(field(site, 'Deposit')).toHaveAttribute('aria-invalid', 'true')
   await inspect(site, 'listing-form-pin')
 
-  await site.getByRole('group', { name: 'Nearby places' }).getByRole('button').first().click()
+  await site.getByRole('group', { name: 'Choose a nearby place' }).getByRole('button').nth(2).click()
   await field(site, 'Deposit').fill('1300')
   await field(site, 'Domestic rates').fill('£950 a year')
   await press(site, 'Save draft')
@@ -233,4 +235,30 @@ test('a landlord edits a home, sees who has its address, lets it and deletes a d
   await expect(site.getByRole('article')).toHaveCount(1)
   await site.getByRole('tab', { name: 'Live' }).click()
   await expect(site.getByText('You have no listings with this status')).toBeVisible()
+})
+
+test('the pages hold together with text at 200%, and a failed upload or load can be tried again', async ({ device, server }) => {
+  const page = await device(PHONE)
+  const home = await publishHome(await signInAsLandlord(page, server), { features: ['Off-street parking'] })
+  const enlarge = () => page.evaluate(() => document.documentElement.style.fontSize = '200%')
+  await page.route('**/api/me/listings*', (route) => route.fulfill({ status: 500 }), { times: 1 })
+  await page.goto('/my-listings')
+  await press(page, 'Try again')
+  await enlarge()
+  await expect(page.getByRole('article')).toBeVisible()
+  await inspect(page, 'my-listings-large-text', { fullPage: true })
+
+  await page.getByRole('link', { name: 'Edit' }).click()
+  await page.getByText('Renters will see').scrollIntoViewIfNeeded()
+  await page.getByRole('button', { name: /pin/i }).press('ArrowUp')
+  await page.context().setOffline(true)
+  await addPhotos(page, [await jpeg('a.jpg', 600, '#9bb58a')])
+  await expect(page.getByText('We couldn\'t reach the server.')).toBeVisible()
+  await page.context().setOffline(false)
+  await press(page, 'Try a.jpg again')
+  await expect(page.getByRole('img', { name: 'Photo 2' })).toBeVisible()
+  await inspect(page, 'listing-form-large-text', { fullPage: true })
+  await press(page, 'Save changes')
+  await expect(page.getByRole('article')).toBeVisible()
+  expect((await ownListings(page))[0].approxLat).toBeCloseTo(home.approxLat + 0.01)
 })

@@ -135,6 +135,12 @@ describe('where a home is', () => {
     expect(await edit(home, { postcode: CARDIFF })).toMatchObject({ approxLat: 51.48, nation: 'wales' })
   })
 
+  test('a point that rounding took past ten miles can be sent back with an edit', async () => {
+    const home = await draft()
+    await Listing.updateOne({ _id: home.id }, { approxLat: 53.97 })
+    expect(await edit(home, { postcode: home.postcode, nation: 'england', pin: { lat: 53.97, lng: home.approxLng } })).toMatchObject({ approxLat: 53.97 })
+  })
+
   test('a postcode that the data lacks is accepted in a known district, and the form is told', async () => {
     expect((await landlord.post('/listings/locate', { postcode: 'ls6 9zz' }).expect(200)).body).toMatchObject({ postcode: 'LS6 9ZZ', exact: false })
     expect((await landlord.post('/listings/locate', { postcode: 'LS6 2QT', pin }).expect(200)).body)
@@ -224,6 +230,7 @@ describe('status', () => {
     }
     await landlord.post('/listings', homeFields({ clientId: 'a', photos: home.photos })).expect(403)
     await landlord.delete(`/listings/${home.id}`).expect(409)
+    await edit(home, { photos: [] }, 400)
     await edit(home, { title: 'Mended' })
     expect(await Listing.findById(home.id).lean()).toMatchObject({ title: 'Mended', status: 'hidden', statusBeforeHiding: 'live' })
   })

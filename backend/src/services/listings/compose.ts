@@ -25,7 +25,8 @@ const finish = async (unfinished: Unfinished, changes: ListingChanges, current?:
     questions: identifyQuestions(unfinished.questions, current?.questions),
     photos: await resolvePhotos(unfinished.ownerId, unfinished.photos, current?.photos),
   }
-  const faults = faultsOf(listing)
+  // A hidden listing must stay fit for a moderator to restore.
+  const faults = faultsOf({ ...listing, status: listing.status === 'hidden' ? listing.statusBeforeHiding ?? 'live' : listing.status })
   if (Object.keys(faults).length > 0) {
     throw badInput(faults)
   }

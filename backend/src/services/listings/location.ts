@@ -29,31 +29,35 @@ export const locate = (text: string, pin?: Point): PostcodeLocation => {
   return { ...found, nearby: describePostcode(found.postcode).nearby, approxArea: areaNameAt(roundPoint(pin ?? found.point)) }
 }
 
-const pointOf = (found: LocatedPostcode, pin: Point | null | undefined, kept: Placement | undefined): Point => {
-  const stored = kept && { lat: kept.approxLat, lng: kept.approxLng }
-  // The stored point is not judged again, since rounding may have taken it just past the limit.
-  if (stored && (!pin || (pin.lat === stored.lat && pin.lng === stored.lng))) {
-    return stored
+const placementOf = ({ postcode, nation, approxLat, approxLng, approxArea }: Placement): Placement => ({ postcode, nation, approxLat, approxLng, approxArea })
+
+const roundedTo = (point: Point): Omit<Placement, 'postcode' | 'nation'> => {
+  const rounded = roundPoint(point)
+  return { approxLat: rounded.lat, approxLng: rounded.lng, approxArea: areaNameAt(rounded) }
+}
+
+/**
+ * Where a listing is, to the grid and no closer. While its postcode stays, so does whatever else is not changed.
+ * What stays is not judged again, since rounding or newer place data may have put it just outside the rules.
+ */
+export const placeListing = ({ postcode: typed, pin, nation }: ListingChanges, current?: Placement): Placement => {
+  const postcode = !typed || typed === current?.postcode ? current?.postcode ?? '' : find(typed).postcode
+  const kept = postcode === current?.postcode ? placementOf(current) : undefined
+  const newPin = pin && (pin.lat !== kept?.approxLat || pin.lng !== kept.approxLng) ? pin : undefined
+  const newNation = nation === kept?.nation ? undefined : nation
+  if (kept && !newPin && !newNation) {
+    return kept
   }
-  const fault = pin && pinFault(found.point, pin)
+  const found = find(postcode)
+  const fault = newPin && pinFault(found.point, newPin)
   if (fault) {
     throw badInput({ pin: fault })
   }
-  return roundPoint(pin ?? found.point)
-}
-
-/** Where a listing is, to the grid and no closer. With the postcode unchanged, whatever is not given stays as it was. */
-export const placeListing = ({ postcode, pin, nation }: ListingChanges, current?: Placement): Placement => {
-  if (current && (postcode ?? current.postcode) === current.postcode && !pin && (nation ?? current.nation) === current.nation) {
-    return { postcode: current.postcode, nation: current.nation, approxLat: current.approxLat, approxLng: current.approxLng, approxArea: current.approxArea }
-  }
-  const found = find(postcode ?? current?.postcode ?? '')
-  if (nation && !found.nations.includes(nation)) {
+  if (newNation && !found.nations.includes(newNation)) {
     throw badInput({ nation: listingWords('wrongNation', { nation: nationLabel(found.nation) }) })
   }
-  const kept = found.postcode === current?.postcode ? current : undefined
-  const point = pointOf(found, pin, kept)
-  return { postcode: found.postcode, nation: nation ?? kept?.nation ?? found.nation, approxLat: point.lat, approxLng: point.lng, approxArea: areaNameAt(point) }
+  const base = kept ?? { postcode, nation: found.nation, ...roundedTo(found.point) }
+  return { ...base, ...newPin && roundedTo(newPin), ...newNation && { nation: newNation } }
 }
 
 /** Those who enquired are shown the address, so a listing must not become another home under them. */

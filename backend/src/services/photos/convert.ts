@@ -25,11 +25,10 @@ const largeInTurn = pLimit(1)
 const convertHeic = async (task: HeicTask): Promise<EncodedSizes | undefined> => {
   // The decoder prints its complaints, which `stdout` keeps out of the log.
   const worker = new Worker(workerPath('heic'), { workerData: task, stdout: true, execArgv: [] })
-  try {
-    return (await once(worker, 'message'))[0]
-  } finally {
-    await worker.terminate()
-  }
+  worker.stdout.resume()
+  let sizes: EncodedSizes | undefined
+  await once(worker.on('message', (made) => sizes = made), 'exit')
+  return sizes
 }
 
 const damaged = (): Promise<never> => Promise.reject(badInput({ photo: listingWords('damagedPhoto') }))

@@ -81,7 +81,7 @@ const Fields = ({ listing, onDiscard }: { listing?: Listing, onDiscard: () => vo
         <AboutYou />
         <ActionBar state={state} isDraft={!listing || listing.status === 'draft'} />
       </Box>
-      <Suspense>{state.preview?.withheld === false && <PreviewDialog home={state.preview} onClose={state.closePreview} />}</Suspense>
+      <Suspense>{state.preview && <PreviewDialog home={state.preview} onClose={state.closePreview} />}</Suspense>
     </FormProvider>
   )
 }

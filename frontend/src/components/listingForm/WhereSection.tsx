@@ -1,10 +1,12 @@
 import LockOutlined from '@mui/icons-material/LockOutlined'
+import Box from '@mui/material/Box'
 import InputAdornment from '@mui/material/InputAdornment'
 import type { ReactElement } from 'react'
 import { useFormContext } from 'react-hook-form'
 import { toApiError } from '@latchkey/client/api/ApiError'
 import { typedListingOf, type TypedListing } from '@latchkey/client/listings/form'
 import { barePostcode, usePostcodeLocation } from '@latchkey/client/listings/location'
+import { reasonOf } from '@latchkey/client/listings/reasonOf'
 import { formWords } from '@latchkey/client/listings/words'
 import { nationLabel } from '@latchkey/contract/lang/labels'
 import type { Listing } from '@latchkey/contract/schemas/listingViews'
@@ -20,7 +22,6 @@ export const WhereSection = ({ listing }: { listing?: Listing }): ReactElement =
   const postcode = useTyped('postcode')
   const nation = useNation()
   const { data: location, error, isFetching } = usePostcodeLocation(postcode)
-  const refusal = error ? toApiError(error) : undefined
 
   // The pin and the nation belong to a postcode. Going back to the saved one brings them back.
   const follow = (next: string): void => {
@@ -40,13 +41,13 @@ export const WhereSection = ({ listing }: { listing?: Listing }): ReactElement =
           name="postcode"
           label={formWords('private', { label: formWords('postcode') })}
           onEdit={follow}
-          error={refusal?.status === 400}
-          hint={isFetching ? formWords('locating') : refusal?.fields.postcode ?? refusal?.message}
+          error={Boolean(error) && toApiError(error).status === 400}
+          hint={isFetching ? formWords('locating') : error ? reasonOf(error) : undefined}
           slotProps={{ input: LOCKED, htmlInput: { autoCapitalize: 'characters', spellCheck: false } }}
         />
         {location && location.nations.length > 1
           ? <Choice name="nation" label={formWords('nation')} hint={formWords('nationHint')} value={nation} choices={location.nations} labelOf={nationLabel} />
-          : <span />}
+          : <Box sx={{ display: { xs: 'none', sm: 'block' } }} />}
       </Row>
       {location && <PinField key={location.postcode} location={location} />}
     </Section>

@@ -5,6 +5,7 @@ import TextField, { type TextFieldProps } from '@mui/material/TextField'
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { formWords } from '@latchkey/client/listings/words'
+import { TOUCH_TARGET } from '@latchkey/web-ui/theme'
 import { TextAdvice } from './TextAdvice'
 import type { FieldName } from './useTyped'
 
@@ -64,6 +65,8 @@ export const Tick = ({ name, label }: Labelled): ReactElement => {
   return <FormControlLabel label={label} control={<Checkbox checked={value} onChange={onChange} sx={{ p: 1.25 }} />} />
 }
 
+const TAG = { 'height': 'auto', 'minHeight': TOUCH_TARGET, 'borderRadius': 1, 'fontSize': '1rem', '& .MuiChip-deleteIcon': { boxSizing: 'content-box', m: 0, ml: -1.5, p: '11px', color: 'text.secondary' } }
+
 /** A list of short phrases. One that is still being typed is added on leaving the box. */
 export const Tags = ({ name, label, suggestions }: Labelled & { suggestions: string[] }): ReactElement => {
   const { field: { value, onChange }, fieldState: { error } } = useController({ name })
@@ -75,6 +78,7 @@ export const Tags = ({ name, label, suggestions }: Labelled & { suggestions: str
         filterSelectedOptions
         disableClearable
         clearOnBlur
+        slotProps={{ chip: { sx: TAG } }}
         options={suggestions}
         value={value as string[]}
         onChange={(_event, tags) => onChange(tags)}

@@ -7,12 +7,13 @@ import { toApiError } from '@latchkey/client/api/ApiError'
 import { byFormField, readListing, typedListingOf, type ListingBody, type TypedListing } from '@latchkey/client/listings/form'
 import { knownLocation } from '@latchkey/client/listings/location'
 import { previewListing, saveListing } from '@latchkey/client/listings/ownListings'
+import { reasonOf } from '@latchkey/client/listings/reasonOf'
 import { keepUnsavedForm, unsavedForm } from '@latchkey/client/listings/unsavedForms'
 import { createUploader, type Uploader } from '@latchkey/client/listings/uploads'
 import { formWords } from '@latchkey/client/listings/words'
 import { currentUser } from '@latchkey/client/session/session'
 import type { FieldErrors } from '@latchkey/contract/schemas/checkInput'
-import type { Listing, ListingOrWithheld } from '@latchkey/contract/schemas/listingViews'
+import type { Listing } from '@latchkey/contract/schemas/listingViews'
 
 export type Intent = 'preview' | 'save' | 'publish'
 
@@ -26,7 +27,7 @@ export interface ListingFormState {
   submit: (intent: Intent) => Promise<void>
   /** Why the last try came to nothing. */
   trouble?: string
-  preview?: ListingOrWithheld
+  preview?: Listing
   closePreview: () => void
 }
 
@@ -43,7 +44,7 @@ export const useListingForm = (listing: Listing | undefined): ListingFormState =
   const [clientId] = useState(() => nanoid())
   const [intent, setIntent] = useState<Intent>('save')
   const [trouble, setTrouble] = useState<string>()
-  const [preview, setPreview] = useState<ListingOrWithheld>()
+  const [preview, setPreview] = useState<Listing>()
   const judgedAs = useRef<Listing['status']>('draft')
 
   const resolver: Resolver<TypedListing, unknown, ListingBody> = (typed, _context, options) => {
@@ -56,6 +57,8 @@ export const useListingForm = (listing: Listing | undefined): ListingFormState =
     form.setValue('photos', [...form.getValues('photos'), photo], { shouldValidate: form.formState.isSubmitted })
   }))
   useEffect(() => uploader.removeAll, [uploader])
+  // A save that was held up by uploads stops saying so once they are done.
+  useEffect(() => uploader.useUploads.subscribe((uploads) => uploads.length === 0 && setTrouble(undefined)), [uploader])
 
   useEffect(() => {
     let kept = JSON.stringify(form.getValues())
@@ -73,8 +76,9 @@ export const useListingForm = (listing: Listing | undefined): ListingFormState =
   }, [form, id, user])
 
   const send = async (wanted: Intent, body: ListingBody): Promise<void> => {
+    const displayName = form.getValues('displayName')
     if (wanted === 'preview') {
-      setPreview(await previewListing(id, body))
+      setPreview(await previewListing({ id, body, displayName }))
       return
     }
     const [unfinished] = uploader.useUploads.getState()
@@ -83,16 +87,16 @@ export const useListingForm = (listing: Listing | undefined): ListingFormState =
       return
     }
     const status = wanted === 'publish' ? 'live' : id ? undefined : 'draft'
-    await saveListing({ id, status, body: id ? body : { ...body, clientId }, displayName: form.getValues('displayName') })
+    await saveListing({ id, status, body: id ? body : { ...body, clientId }, displayName })
     keepUnsavedForm(id)
     await navigate('/my-listings')
   }
 
   const showRefusal = (error: unknown): void => {
-    const { fields, message } = toApiError(error)
-    const faults = Object.entries(asErrors(byFormField(fields)))
-    faults.forEach(([path, fault]) => form.setError(path as Path<TypedListing>, fault))
-    setTrouble(formWords('notSaved', { reason: faults[0]?.[1].message ?? message }))
+    for (const [path, fault] of Object.entries(asErrors(byFormField(toApiError(error).fields)))) {
+      form.setError(path as Path<TypedListing>, fault)
+    }
+    setTrouble(formWords('notSaved', { reason: reasonOf(error) }))
   }
 
   const submit = (wanted: Intent): Promise<void> => {

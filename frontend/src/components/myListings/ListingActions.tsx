@@ -8,8 +8,8 @@ import MenuItem from '@mui/material/MenuItem'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { Link } from 'react-router'
-import { toApiError } from '@latchkey/client/api/ApiError'
 import { changeStatus, deleteDraft } from '@latchkey/client/listings/ownListings'
+import { reasonOf } from '@latchkey/client/listings/reasonOf'
 import { deskWords, formWords } from '@latchkey/client/listings/words'
 import { homePath } from '@latchkey/contract/product'
 import { NEXT_STATUSES, type OwnerStatus } from '@latchkey/contract/rules/listingRules'
@@ -38,13 +38,12 @@ export const ListingActions = ({ listing }: { listing: OwnListing }): ReactEleme
   const [menu, setMenu] = useState<HTMLElement>()
   const [dialog, setDialog] = useState<'holders' | 'delete'>()
   const move = useMutation({ mutationFn: (next: OwnerStatus) => changeStatus(id, next) })
-  const refusal = move.error && toApiError(move.error)
   const closeMenu = (): void => setMenu(undefined)
   const closeDialog = (): void => setDialog(undefined)
 
   return (
     <>
-      {refusal && <Alert severity="error">{Object.values(refusal.fields)[0] ?? refusal.message}</Alert>}
+      {move.error && <Alert severity="error">{reasonOf(move.error)}</Alert>}
       <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1 }}>
         <Button component={Link} to={`/my-listings/${id}/edit`} variant="outlined">{deskWords('edit')}</Button>
         {likeliest && (

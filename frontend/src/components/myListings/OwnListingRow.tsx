@@ -39,12 +39,12 @@ export const OwnListingRow = ({ listing }: { listing: OwnListing }): ReactElemen
         <Typography>{formatMonthlyRent(listing.rentPcm)} · {listing.approxArea}</Typography>
         <Typography variant="body2" color="textSecondary">
           <LockOutlined sx={{ mr: 0.5, fontSize: '1rem', verticalAlign: 'text-bottom' }} />
-          {listing.addressFull}, {listing.postcode}
+          {listing.addressFull}, <Box component="span" sx={{ whiteSpace: 'nowrap' }}>{listing.postcode}</Box>
         </Typography>
         {listing.status !== 'draft' && (
           <Typography variant="body2" color="textSecondary">
             {listing.enquiryCount > 0
-              ? <Link component={RouterLink} to={`/messages?listingId=${listing.id}`} sx={{ fontWeight: 600 }}>{deskWords('enquiries', { count: listing.enquiryCount })}</Link>
+              ? <Link component={RouterLink} to={`/messages?listingId=${listing.id}`} sx={{ display: 'inline-block', my: -1.5, py: 1.5, fontWeight: 600 }}>{deskWords('enquiries', { count: listing.enquiryCount })}</Link>
               : deskWords('enquiries', { count: 0 })}
           </Typography>
         )}

@@ -49,7 +49,11 @@ export const saveListing = async ({ id, body, displayName, status }: ListingSave
   return listing
 }
 
-export const previewListing = (id: string | undefined, body: ListingBody): Promise<ListingOrWithheld> => api('POST /listings/preview', { body: { ...body, id } })
+/** The form as a stranger would see it, under the name that a first listing is about to give. */
+export const previewListing = async ({ id, body, displayName }: ListingSave): Promise<Listing | undefined> => {
+  const home = await api('POST /listings/preview', { body: { ...body, id } })
+  return home.withheld ? undefined : { ...home, owner: { ...home.owner, displayName: currentUser()?.displayName ?? displayName } }
+}
 
 export const changeStatus = async (id: string, status: OwnerStatus): Promise<void> => {
   await api('PATCH /listings/:id', { params: { id }, body: { status } })

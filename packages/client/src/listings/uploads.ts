@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid'
 import { create, type StoreApi, type UseBoundStore } from 'zustand'
 import type { Photo } from '@latchkey/contract/schemas/listingViews'
 import { api } from '../api/api'
-import { messageOf } from '../api/ApiError'
+import { reasonOf } from './reasonOf'
 
 /** A chosen file that is not on the form yet. */
 export interface Upload {
@@ -56,7 +56,7 @@ export const createUploader = (onUploaded: (photo: Photo) => void): Uploader => 
       const sending = new AbortController()
       change(key, { sending })
       void sendPhoto(file, sending.signal, (percent) => change(key, { percent }))
-        .then((photo) => change(key, { photo }), (error: unknown) => change(key, { fault: messageOf(error) }))
+        .then((photo) => change(key, { photo }), (error: unknown) => change(key, { fault: reasonOf(error) }))
         .then(advance)
     }
   }

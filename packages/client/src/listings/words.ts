@@ -21,7 +21,7 @@ export const formWords = defineWords({
   shownAs: 'Renters will see “%{area}” and the shaded circle. Move the pin if it is in the wrong place: we keep only its rough position.',
   districtOnly: 'We know only the district of this postcode. Move the pin to the home, or choose the nearest place.',
   needsPin: 'Move the pin to the home, or choose the nearest place.',
-  nearby: 'Nearby places',
+  nearby: 'Choose a nearby place',
   pinIsRight: 'The pin is about right',
   nation: 'Nation',
   nationHint: 'This area crosses a border, and the rules differ on each side.',
