@@ -248,7 +248,7 @@ test('the pages hold together with text at 200%, and a failed upload or load can
   await expect(page.getByRole('article')).toBeVisible()
   await inspect(page, 'my-listings-large-text', { fullPage: true })
 
-  await page.getByRole('link', { name: 'Edit' }).click()
+  await page.getByRole('link', { name: 'Edit', exact: true }).click()
   await page.getByText('Renters will see').scrollIntoViewIfNeeded()
   await page.getByRole('button', { name: /pin/i }).press('ArrowUp')
   await page.context().setOffline(true)
