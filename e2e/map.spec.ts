@@ -67,7 +67,6 @@ test('the website loads Leaflet only for the map, which shows every match and wo
   await expect(site.locator('.map-home-area')).toBeVisible()
   await expect(site.locator('.leaflet-marker-icon')).toHaveCount(0)
   expect(await zoomRightIn(site)).toBe(12)
-  await site.locator('.map').screenshot({ path: 'test-results/screens/map-area.png' })
 })
 
 test('in the app a tap lists a pin\'s homes, going back keeps them, and zooming stops short of streets', async ({ app }) => {
