@@ -15,6 +15,7 @@ type Selection = Record<string, unknown>
 interface Run {
   news: News
   instantThrough: number
+  priority: 'alert' | 'digest'
   /** Lets requests in, if the run has held the thread for long enough. */
   breathe: () => Promise<void>
 }
@@ -24,7 +25,7 @@ const ALERTS_PER_TRANSACTION = 50
 const SLICE_MS = 4
 const TIMED = ['daily', 'weekly'] as const
 
-const startRun = async (): Promise<Run> => {
+const startRun = async (priority: Run['priority']): Promise<Run> => {
   const { latestRound, instantThrough } = await closeRound()
   let breathedAt = performance.now()
   const breathe = async (): Promise<void> => {
@@ -33,7 +34,7 @@ const startRun = async (): Promise<Run> => {
       breathedAt = performance.now()
     }
   }
-  return { news: new News(latestRound), instantThrough, breathe }
+  return { news: new News(latestRound), instantThrough, priority, breathe }
 }
 
 const readerOf = async (alert: StoredSavedSearch, { news, instantThrough }: Run): Promise<Reader> => {
@@ -76,7 +77,7 @@ const tell = (ids: Types.ObjectId[], selection: Selection, run: Run): Promise<vo
     return digest?.total && to ? [{ id: alert._id, letter: alertLetter(to, alert, digest) }] : []
   })
   await markTold(alerts, mailed.map(({ id }) => id), run.news.through)
-  await queueMail(mailed.map(({ letter }) => letter), { priority: 'alert' })
+  await queueMail(mailed.map(({ letter }) => letter), { priority: run.priority })
 })
 
 /** Walks the selected alerts, and writes to those that have a match or are due. */
@@ -100,7 +101,7 @@ const tellAll = async (selection: Selection, index: Record<string, 1>, run: Run)
 
 /** Tells instant alerts of the homes published since the last run. */
 export const sendInstantAlerts = async (): Promise<void> => {
-  const run = await startRun()
+  const run = await startRun('alert')
   const instant = { active: true, frequency: 'instant' } as const
   await tellAll({ ...instant, dueAt: { $gt: new Date(0) } }, BY_DUE, run)
   if (run.news.through > run.instantThrough) {
@@ -114,7 +115,7 @@ export const sendInstantAlerts = async (): Promise<void> => {
 export const sendTimedAlerts = async (): Promise<void> => {
   const due = { active: true, frequency: { $in: TIMED }, dueAt: { $lte: new Date() } }
   if (await SavedSearch.exists(due)) {
-    await tellAll(due, BY_DUE, await startRun())
+    await tellAll(due, BY_DUE, await startRun('digest'))
   }
   await forgetOldPublications(await readProgress())
 }

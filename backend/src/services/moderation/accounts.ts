@@ -81,7 +81,7 @@ export const suspend = changeStanding('suspend', async ({ key, user, suspensionR
   await Suspension.create({ _id: key, reason })
   if (user) {
     await User.updateOne({ _id: user._id }, { status: 'suspended', suspensionReason: reason })
-    await Mail.deleteMany({ emailKey: key, priority: PRIORITY.alert })
+    await Mail.deleteMany({ emailKey: key, priority: { $in: [PRIORITY.alert, PRIORITY.digest] } })
   }
 })
 

@@ -16,6 +16,7 @@ import { common } from '@latchkey/client/lang/common'
 import { FREQUENCIES } from '@latchkey/contract/choices'
 import { LIMITS } from '@latchkey/contract/limits'
 import { TOUCH_TARGET } from '@latchkey/web-ui/theme'
+import { LABEL } from '@/components/search/Labelled'
 
 export const NameField = ({ form, autoFocus }: { form: AlertForm, autoFocus?: boolean }): ReactElement => (
   <TextField
@@ -32,10 +33,10 @@ export const NameField = ({ form, autoFocus }: { form: AlertForm, autoFocus?: bo
 
 export const FrequencyField = ({ form }: { form: AlertForm }): ReactElement => (
   <FormControl component="fieldset">
-    <Typography component="legend" variant="h3">{alertWords('frequency')}</Typography>
+    <Typography component="legend" sx={LABEL}>{alertWords('frequency')}</Typography>
     <RadioGroup value={form.frequency}>
       {FREQUENCIES.map((frequency) => (
-        <FormControlLabel key={frequency} value={frequency} label={describeFrequency(frequency)} sx={{ minHeight: TOUCH_TARGET }} control={<Radio onChange={() => form.setFrequency(frequency)} />} />
+        <FormControlLabel key={frequency} value={frequency} label={describeFrequency(frequency)} sx={{ minHeight: TOUCH_TARGET, mr: 0 }} control={<Radio onChange={() => form.setFrequency(frequency)} />} />
       ))}
     </RadioGroup>
   </FormControl>
