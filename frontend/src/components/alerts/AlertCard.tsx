@@ -30,8 +30,8 @@ export const AlertCard = ({ alert }: { alert: Alert }): ReactElement => {
         <Switch
           checked={active}
           onChange={(_event, on) => setActive(on)}
-          slotProps={{ input: { 'role': 'switch', 'aria-label': alertWords('toggle', { name }), 'style': { height: TOUCH_TARGET } } }}
-          sx={{ m: 1, flexShrink: 0, overflow: 'visible' }}
+          slotProps={{ input: { 'role': 'switch', 'aria-label': alertWords('toggle', { name }) } }}
+          sx={{ 'm': 0.5, 'width': 64, 'height': TOUCH_TARGET, 'p': '15px', '& .MuiSwitch-switchBase': { p: '12px' } }}
         />
       </Box>
       <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1, px: 1, borderTop: 1, borderColor: 'divider' }}>
