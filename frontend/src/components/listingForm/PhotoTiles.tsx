@@ -16,7 +16,7 @@ import { CARD_PHOTO_RATIO } from '@/components/HomeCard'
 import { FieldFault } from './FieldFault'
 
 const TILE = { position: 'relative', display: 'flex', flexDirection: 'column', overflow: 'hidden', border: 1, borderColor: 'divider', borderRadius: 1 }
-const BUTTONS = { 'display': 'flex', 'justifyContent': 'space-between', 'mt': 'auto', '& [aria-disabled=true]': { opacity: 0.3 } }
+const BUTTONS = { 'display': 'flex', 'flexWrap': 'wrap', 'justifyContent': 'space-between', 'mt': 'auto', '& [aria-disabled=true]': { opacity: 0.3 } }
 const DRAGGED_PLACE = 'application/x-photo-place'
 
 interface PhotoTileProps { photo: Photo, index: number, last: boolean, fault?: string, onMove: (from: number, to: number) => void, onRemove: () => void }

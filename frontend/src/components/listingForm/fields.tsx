@@ -65,7 +65,7 @@ export const Tick = ({ name, label }: Labelled): ReactElement => {
   return <FormControlLabel label={label} control={<Checkbox checked={value} onChange={onChange} sx={{ p: 1.25 }} />} />
 }
 
-const TAG = { 'height': 'auto', 'minHeight': TOUCH_TARGET, 'borderRadius': 1, 'fontSize': '1rem', '& .MuiChip-deleteIcon': { boxSizing: 'content-box', m: 0, ml: -1.5, p: '11px', color: 'text.secondary' } }
+const TAG = { 'height': 'auto', 'minHeight': TOUCH_TARGET, 'borderRadius': 1, 'fontSize': '1rem', '& .MuiChip-label': { whiteSpace: 'normal' }, '& .MuiChip-deleteIcon': { boxSizing: 'content-box', m: 0, ml: -1.5, p: '11px', color: 'text.secondary' } }
 
 /** A list of short phrases. One that is still being typed is added on leaving the box. */
 export const Tags = ({ name, label, suggestions }: Labelled & { suggestions: string[] }): ReactElement => {
