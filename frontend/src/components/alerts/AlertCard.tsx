@@ -22,7 +22,7 @@ export const AlertCard = ({ alert }: { alert: Alert }): ReactElement => {
   return (
     <Paper component="li" variant="outlined">
       <Box sx={{ display: 'flex', alignItems: 'flex-start' }}>
-        <CardActionArea component={Link} to={searchPath(alert)} sx={{ display: 'grid', gap: 0.5, minWidth: 0, p: 2, overflowWrap: 'anywhere' }}>
+        <CardActionArea component={Link} to={searchPath(alert)} sx={{ display: 'grid', justifyContent: 'stretch', gap: 0.5, minWidth: 0, p: 2, overflowWrap: 'anywhere' }}>
           <Typography variant="h3" component="h2" sx={{ color: COLOURS.link }}>{name}</Typography>
           <Typography>{describeSearch(alert)}</Typography>
           <Typography variant="body2" color="textSecondary">{describeSchedule({ ...alert, active })}</Typography>
