@@ -2,8 +2,16 @@ import { firstNotBefore } from './lists'
 import { keysOf, shortNamesOf, soundAlikes, wordsOf } from './spelling'
 import { buildTypoIndex, type TypoIndex } from './typoIndex'
 
-/** Every key by which a place can be found, sorted, with the place's position and what finding it that way costs it in rank. */
-export interface NameIndex { keys: string[], places: Uint32Array, costs: Float32Array, typos: TypoIndex }
+/** Every key by which a place can be found, sorted. */
+export interface NameIndex {
+  keys: string[]
+  /** The position of each key's place. */
+  places: Uint32Array
+  /** What finding it by that key costs the place in rank, and the rank that is left. */
+  costs: Float32Array
+  scores: Float32Array
+  typos: TypoIndex
+}
 
 interface Indexable { name: string, otherNames: string[], rank: number, kind: string }
 
@@ -53,6 +61,7 @@ export const buildNameIndex = (places: Indexable[]): NameIndex => {
     keys: rows.map(({ key }) => key),
     places: Uint32Array.from(rows, ({ position }) => position),
     costs: Float32Array.from(rows, ({ cost }) => cost),
+    scores: Float32Array.from(rows, ({ rank, cost }) => rank - cost),
     typos: buildTypoIndex(filings),
   }
 }

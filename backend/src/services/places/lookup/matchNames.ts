@@ -1,4 +1,5 @@
 import type { Gazetteer, NamedPlace } from '../format'
+import { firstNotBefore } from '../lists'
 import { keysStarting, LONG_NAME_LETTERS, NAME_COST, UNFINISHED_TYPO_LETTERS, WELL_KNOWN } from '../nameIndex'
 import { rowsNear, withinEdits } from '../typoIndex'
 
@@ -13,10 +14,13 @@ export interface Match {
 }
 
 /** In rank, where 1 is ten times the population. */
-const COST = { oneTypo: 1.5, twoTypos: 2.6, unfinishedTypo: 3, firstLetter: 0.3 }
+const COST = { oneTypo: 1.5, twoTypos: 3.1, unfinishedTypo: 3.3, lesserPlace: 0.7, firstLetter: 0.3 }
 
 /** A few letters are more often the start of a name than all of one, so "Lee" is Leeds but "Southam" is Southam. */
 const unfinishedCost = (letters: number): number => Math.min(Math.max(0.5 * letters - 0.4, 1.1), 2.1)
+
+/** Below this rank, a suburb or a village gives way to a town that is as near to what was typed. */
+const FAMOUS = 4.6
 
 const ONE_TYPO_LETTERS = 3
 /** Below this length, too many words are one letter away from some hamlet, so only towns are guessed at. */
@@ -47,29 +51,33 @@ export const matchWhole = (gazetteer: Gazetteer, key: string): Match[] => {
 
 /** The best places whose names are this key or start with it. */
 export const matchStart = (gazetteer: Gazetteer, key: string, limit: number): Match[] => {
-  const { names, places } = gazetteer
-  const unfinished = unfinishedCost(key.length)
-  const [from, to] = keysStarting(names, key)
-  let matches: Match[] = []
-  // One letter starts thousands of names, so those that can no longer make the list are passed over.
-  let floor = -Infinity
-  for (let row = from; row < to; row++) {
-    const cost = names.keys[row]?.length === key.length ? 0 : unfinished
-    if ((places[names.places[row] ?? 0]?.rank ?? 0) - (names.costs[row] ?? 0) - cost > floor && matches.push(matchAt(gazetteer, row, cost)) > 3 * limit) {
-      matches = bestOf(matches, limit)
-      floor = matches[limit - 1]?.score ?? floor
+  const { keys, scores } = gazetteer.names
+  const [from, to] = keysStarting(gazetteer.names, key)
+  const matches = []
+  let row = from
+  for (; keys[row] === key; row++) {
+    matches.push(matchAt(gazetteer, row, 0))
+  }
+  // One letter starts thousands of names, so only the best are kept, with some to spare for a place that has several keys.
+  const best: number[] = []
+  for (let floor = -Infinity; row < to; row++) {
+    const score = scores[row] ?? 0
+    if (score > floor) {
+      best.splice(firstNotBefore(best.length, (at) => (scores[best[at] ?? 0] ?? 0) >= score), 0, row)
+      floor = best.length > 3 * limit ? scores[best.pop() ?? 0] ?? floor : floor
     }
   }
-  return bestOf(matches, limit)
+  return bestOf([...matches, ...best.map((each) => matchAt(gazetteer, each, unfinishedCost(key.length)))], limit)
 }
 
 const typoCost = (typed: string, key: string, { rank, kind }: NamedPlace, nameCost: number): number | undefined => {
   const wellKnown = rank >= WELL_KNOWN
-  if ((typed.length < ANY_PLACE_LETTERS || (typed[0] !== key[0] && typed.length < TWO_TYPOS_LETTERS)) && !wellKnown && kind !== 'town' && kind !== 'city') {
+  const isTown = kind === 'town' || kind === 'city'
+  if ((typed.length < ANY_PLACE_LETTERS || (typed[0] !== key[0] && typed.length < TWO_TYPOS_LETTERS)) && !wellKnown && !isTown) {
     return undefined
   }
   if (withinEdits(typed, key, 1)) {
-    return COST.oneTypo
+    return COST.oneTypo + (isTown || rank >= FAMOUS ? 0 : COST.lesserPlace)
   }
   if (typed[0] !== key[0] || nameCost === NAME_COST.other) {
     return undefined

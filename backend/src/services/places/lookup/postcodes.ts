@@ -42,7 +42,7 @@ const postcodesStarting = ({ postcodes }: Gazetteer, start: string, limit: numbe
   const [from, to] = rowsStarting(postcodes, start)
   for (let row = from; row < to && found.length < limit; row++) {
     // A retired postcode is found by whoever types all of it, but never offered.
-    if (to === from + 1 || !isRetired(postcodes, row)) {
+    if (/[A-Z]{2}$/.test(start) || !isRetired(postcodes, row)) {
       found.push(postcodeAt(postcodes, row))
     }
   }

@@ -15,6 +15,8 @@ const COST = { unfinished: 0.5, typo: 0.7, onlyInBounds: 1, outside: 1.8, eachMi
 /** Being where the text says is worth this much, so that a right reading beats a typo in the whole. */
 const BONUS = 1
 const FURTHEST_MILES = 25
+const QUALIFIER_WORDS = 5
+const NAME_WORDS = 6
 
 const asHolders = (matches: Match[], cost: number): Holder[] =>
   matches.filter(({ place }) => place.rank >= HOLDER_RANK && place.kind !== 'station').map((named) => ({ bounds: named.place.bounds, cost, named }))
@@ -34,7 +36,7 @@ const holdersNamed = (gazetteer: Gazetteer, key: string, isLast: boolean): Holde
 
 /** Reads words as one qualifier after another, the longest first. Nothing if any word is left over. */
 const readQualifiers = (gazetteer: Gazetteer, words: string[], mayBeUnfinished: boolean): Holder[][] | undefined => {
-  for (let length = words.length; length > 0; length--) {
+  for (let length = Math.min(words.length, QUALIFIER_WORDS); length > 0; length--) {
     const holders = holdersNamed(gazetteer, words.slice(0, length).join(''), mayBeUnfinished && length === words.length)
     if (holders.length > 0) {
       const rest = length === words.length ? [] : readQualifiers(gazetteer, words.slice(length), mayBeUnfinished)
@@ -62,7 +64,7 @@ const costOfBeingIn = ({ place, position, exact }: Match, { bounds, cost, named 
 const isPlainlyInside = ({ score, place }: Match): boolean => score > place.rank - BONUS / 2
 
 const matchWithin = (gazetteer: Gazetteer, name: string[], where: string[], reversed: boolean): Match[] => {
-  const qualifiers = readQualifiers(gazetteer, where, !reversed)
+  const qualifiers = name.length <= NAME_WORDS && readQualifiers(gazetteer, where, !reversed)
   if (!qualifiers) {
     return []
   }
@@ -78,7 +80,7 @@ const matchWithin = (gazetteer: Gazetteer, name: string[], where: string[], reve
 
 /** The places that some words name, if part of them says where the place is. With a comma, `nameWords` is how many come before it. */
 export const matchQualified = (gazetteer: Gazetteer, words: string[], nameWords?: number): Match[] => {
-  const splits = nameWords ? [nameWords] : words.map((_word, at) => at).slice(1)
+  const splits = nameWords ? [nameWords] : words.map((_word, at) => at).slice(1, NAME_WORDS + 1)
   const inOrder = splits.flatMap((at) => matchWithin(gazetteer, words.slice(0, at), words.slice(at), false))
   return inOrder.some(isPlainlyInside) ? inOrder : [...inOrder, ...splits.flatMap((at) => matchWithin(gazetteer, words.slice(at), words.slice(0, at), true))]
 }

@@ -9,7 +9,8 @@ import { matchQualified } from './qualifiers'
 
 const LIMIT = 10
 /** More than any name and its qualifiers have. */
-const MOST_WORDS = 14
+const MOST_WORDS = 12
+const MOST_WORDS_WITHOUT_COMMAS = 8
 const PART_BREAK = /[,(]/
 
 /** Words that say nothing of which place is meant. */
@@ -36,14 +37,14 @@ const matchText = (gazetteer: Gazetteer, words: string[], nameWords?: number): M
     return direct.filter(({ place, exact, score }) => exact ? score >= DESPITE_ABROAD.exact : place.rank >= DESPITE_ABROAD.unfinished)
   }
   const exact = direct.filter((match) => match.exact)
-  const typos = nameWords || gazetteer.abroad.has(words.at(-1) ?? '') ? [] : matchTypos(gazetteer, key)
+  const typos = direct.length === LIMIT || nameWords || gazetteer.abroad.has(words.at(-1) ?? '') ? [] : matchTypos(gazetteer, key)
   if (exact.length > 0) {
     const below = Math.min(...exact.map(({ score }) => score)) - 0.01
     return bestOf([...direct, ...typos.filter(({ place }) => place.rank >= DESPITE_EXACT && key.length > 4).map((match) => ({ ...match, score: Math.min(match.score, below) }))], LIMIT)
   }
   // What has been typed so far is more likely right than wrong, unless it starts nothing of note.
   const doubt = Math.max(0, (direct[0]?.score ?? 0) - 1.5)
-  return bestOf([...direct, ...typos.map((match) => ({ ...match, score: match.score - doubt })), ...direct.length > 0 ? [] : matchQualified(gazetteer, words)], LIMIT)
+  return bestOf([...direct, ...typos.map((match) => ({ ...match, score: match.score - doubt })), ...direct.length > 0 || words.length > MOST_WORDS_WITHOUT_COMMAS ? [] : matchQualified(gazetteer, words)], LIMIT)
 }
 
 /** A full postcode at the end of an address says more than the rest of it. */
@@ -87,7 +88,7 @@ export const suggest = (gazetteer: Gazetteer, text: string): Place[] => {
   }
   const plain = withoutFiller(words)
   const postcodes = [...suggestPostcodes(gazetteer, plain, LIMIT), ...postcodeEnding(gazetteer, plain)]
-  if (postcodes.length > 0 || words.length > MOST_WORDS) {
+  if (postcodes.length > 0 || plain.length > MOST_WORDS) {
     return postcodes.filter((place, at) => postcodes.findIndex(({ id }) => id === place.id) === at)
   }
   const found = [...withDistrict(gazetteer, plain, namedPlaces(gazetteer, parts)), ...gazetteer.districtsByStart.get(words.join('').toUpperCase()) ?? []]
