@@ -56,7 +56,7 @@ describe('postcodes', () => {
 
   test.each([
     ['ls61an', 'LS6 1AN', true, 'england'],
-    ['CF1O 3AT', 'CF10 3AT', true, 'wales'],
+    ['CF1O 1EP', 'CF10 1EP', true, 'wales'],
     ['CH5 1QA', 'CH5 1QA', true, 'wales'],
     ['TD15 1BN', 'TD15 1BN', true, 'england'],
     ['eh1 9zz', 'EH1 9ZZ', false, 'scotland'],
