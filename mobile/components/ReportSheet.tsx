@@ -8,7 +8,6 @@ import { reportReasonLabel } from '@latchkey/contract/lang/reportLabels'
 import { LIMITS } from '@latchkey/contract/limits'
 import { TOUCH_TARGET, useColours } from '@/theme'
 import { Button } from './Button'
-import { ConfirmSheet } from './ConfirmSheet'
 import { ErrorText } from './ErrorText'
 import { Field } from './Field'
 import { Glyph } from './Glyph'
@@ -18,7 +17,12 @@ const OpenSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {
   const form = useReportForm(target)
   const colours = useColours()
   if (form.sent) {
-    return <ConfirmSheet title={safetyWords('thanks')} confirmLabel={safetyWords('done')} onConfirm={onClose}>{safetyWords('follow')}</ConfirmSheet>
+    // The same sheet stays up, as iOS may not show a new one while another is going.
+    return (
+      <Sheet title={safetyWords('thanks')} onClose={onClose} footer={<Button onPress={onClose}>{safetyWords('done')}</Button>}>
+        <Text role="alert" variant="bodyLarge">{safetyWords('follow')}</Text>
+      </Sheet>
+    )
   }
   const problem = form.reasonError ?? form.error
   const footer = (

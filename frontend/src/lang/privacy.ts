@@ -7,12 +7,12 @@ export const privacyWords = defineWords({
   operator: 'Responsible for your data, and for answering questions about it: %{operator}',
 
   held: 'What we hold',
-  heldGuest: 'You can search without an account. We keep no record of what you search for.',
+  heldGuest: 'You can search without an account. We keep no record of a search unless you save it as an alert.',
   heldAccount: 'With an account: your email address, the name you give, your notification choices, and your saved homes, alerts, blocks and reports.',
   heldMessages: 'Your enquiries and messages, with any answers, move-in date and household details that you add.',
   heldListings: 'If you list a home: its address, text and photos. Its position is rounded to about a kilometre before it is stored, and location data is removed from the photos.',
   heldDevices: 'For each device that is signed in: its kind of browser or app, when it was last used, and its notification token if it has one.',
-  heldNetwork: 'A scrambled form of your network address, for an hour, to limit sign-in codes and enquiries. The app\'s own logs hold no names, email addresses or network addresses.',
+  heldNetwork: 'A scrambled form of your network address, for an hour, to limit sign-in codes and enquiries. Our web server may also log your network address and the pages that you ask for, but not your searches.',
   heldWhy: 'We use these to provide the service that you ask for. Reports, suspensions and limits serve our legitimate interest in keeping people safe from scams and abuse.',
 
   seen: 'Who sees it',
@@ -34,7 +34,7 @@ export const privacyWords = defineWords({
   keptMark: 'A note that you reached the enquiry limit: %{enquiryMarkDays} days. A moderator\'s decision: %{auditDays} days.',
 
   closing: 'When you close your account',
-  closingErased: 'Your name, email address, saved homes, alerts and blocks are erased within seconds, and so are the addresses, text and photos of your listings. Of a published listing we keep only basic facts such as its rent, size and area, and show none of them.',
+  closingErased: 'Your name, email address, saved homes, alerts and blocks are erased within seconds, and so are the addresses, text and photos of your listings. Of a published listing we keep only basic facts such as its rent, size and area, which only moderators can see.',
   closingBackups: 'A backup made before you closed still holds your data, until that backup is deleted.',
 
   rights: 'Your rights',
