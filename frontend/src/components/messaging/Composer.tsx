@@ -36,7 +36,7 @@ export const Composer = ({ conversationId }: { conversationId: string }): ReactE
         onKeyDown={onKeyDown}
         error={Boolean(fault)}
         helperText={fault}
-        slotProps={{ htmlInput: { 'aria-label': words('input') }, input: { sx: { 'minHeight': TOUCH_TARGET, '& ::placeholder': { color: 'text.secondary', opacity: 1 } } }, formHelperText: { role: 'alert' } }}
+        slotProps={{ htmlInput: { 'aria-label': words('input') }, input: { sx: { 'minHeight': TOUCH_TARGET, '& textarea::placeholder': { color: 'text.secondary', opacity: 1 } } }, formHelperText: { role: 'alert' } }}
       />
       <Button type="submit" variant="contained" disabled={!canSend} sx={{ flex: 'none' }}>{words('send')}</Button>
     </Box>
