@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import { routes } from '@latchkey/contract/routes/table'
 import { useServer } from '../support/server'
 import { badBodies, badQueries } from './mutations'
@@ -55,9 +56,12 @@ test.each(ROUTE_KEYS.filter(takesInput))('%s refuses bad input, naming the cause
     }
   }
 
-  for (const { change, why, field, mayPass } of [...body ? badBodies(body, request.body) : [], ...query ? badQueries(query, request.query) : []]) {
-    await check(`${field.join('.')}: ${why}`, change, (reply) => mayPass ? reply.status < 500 : namesCause(reply, field))
-  }
+  const inputs = [...body ? badBodies(body, request.body) : [], ...query ? badQueries(query, request.query) : []]
+  const judge = ({ change, why, field, mayPass }) => check(`${field.join('.')}: ${why}`, change, (reply) => mayPass ? reply.status < 500 : namesCause(reply, field))
+  // Those that may write go one at a time, so that each meets the same world.
+  const mayWrite = ({ mayPass }) => mayPass && request.method !== 'GET'
+  await pLimit(8).map(inputs.filter((input) => !mayWrite(input)), judge)
+  await pLimit(1).map(inputs.filter(mayWrite), judge)
   for (const name of Object.keys(request.params)) {
     for (const value of ['nonsense', '-1', '\0', '9'.repeat(2_000)]) {
       await check(`the parameter ${name} as ${value.slice(0, 10)}`, { params: { ...request.params, [name]: value } }, ({ status }) => status === 404 || status === 400)

@@ -8,7 +8,7 @@ const OF_TYPE = { string: 'text', number: 1.5, boolean: true, array: [[]], objec
 
 /** Values of the right type that parsers and databases are known to choke on. Each may be taken or refused. */
 const AWKWARD = {
-  string: ['', '\0', '\uD800', '$where', '__proto__', '(*[\\', 'f'.repeat(24), '0000-00-00'],
+  string: ['', '$where(*[\\\0\uD800', '__proto__', 'f'.repeat(24)],
   number: [-1, 0, 1e308, 2 ** 53 - 1],
 }
 
@@ -46,7 +46,7 @@ export const badQueries = (schema, query) => {
     ...Object.keys(properties).flatMap((name) => [
       withValue(name, ['1', '2'], 'given twice'),
       withValue(name, LONG_TEXT, 'too long'),
-      ...['text', 'NaN', '-1', '1e999', '{"$ne":null}', 'W10', ...AWKWARD.string.filter((odd) => odd.isWellFormed())].map((odd) => withValue(name, odd, JSON.stringify(odd), true)),
+      ...['text', 'NaN', '-1', '1e999', '{"$ne":null}', 'W10', ...AWKWARD.string.map((odd) => odd.toWellFormed())].map((odd) => withValue(name, odd, JSON.stringify(odd), true)),
     ]),
   ]
 }

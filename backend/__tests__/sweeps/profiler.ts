@@ -1,4 +1,5 @@
 import { SWEEP_APP } from './snapshot'
+import { MANY } from './world'
 
 const PROFILE_BYTES = 256 * 1024 * 1024
 
@@ -21,6 +22,7 @@ export const startProfiler = async (db) => {
           queries.push({ visit, collection: entry.ns.split('.').slice(1).join('.'), ...entry })
         }
       }
+      await db.collection('system.profile').drop()
       return queries
     },
   }
@@ -34,8 +36,23 @@ const walksWholeIndex = (stage, filtered = false) => {
   return (isWhole && isFiltered) || [stage?.inputStage ?? [], stage?.inputStages ?? []].flat().some((input) => walksWholeIndex(input, isFiltered))
 }
 
-export const isScan = (query) => query.planSummary.includes('COLLSCAN') || walksWholeIndex(query.execStats)
+const isScan = (query) => query.planSummary.includes('COLLSCAN') || walksWholeIndex(query.execStats)
 
 /** A query with its values taken out, so that the same one for different rows reads the same. */
-export const shapeOf = ({ collection, op, command }) =>
+const shapeOf = ({ collection, op, command }) =>
   `${op} ${collection} ${JSON.stringify(command.filter ?? command.q ?? command.query ?? command.pipeline, (_key, value) => typeof value === 'object' ? value : '?')}`
+
+const describeAll = (queries, visits) => [...new Set(queries.map((query) => `${visits[query.visit].key}: ${shapeOf(query)}`))]
+
+export const scansIn = (queries, visits) => describeAll(queries.filter(isScan), visits)
+
+/** Queries that one request made as many times as a list has rows. */
+export const repeatsIn = (queries, visits) => {
+  const counts = new Map()
+  // Limits are counted one by one, and mail and erasing carry on beside the request that set them off.
+  const own = queries.filter(({ visit, collection }) => !['rateCounters', 'mail'].includes(collection) && visits[visit].key !== 'DELETE /account')
+  return describeAll(own.filter((query) => {
+    const key = `${query.visit} ${shapeOf(query)}`
+    return counts.set(key, (counts.get(key) ?? 0) + 1).get(key) >= MANY
+  }), visits)
+}

@@ -50,5 +50,5 @@ export const HomeDetails = ({ home, text }: { home: Listing, text: HomeText }): 
 const styles = StyleSheet.create({
   section: { gap: 8 },
   tick: { flexDirection: 'row', gap: 8 },
-  tickText: { flex: 1 },
+  tickText: { flex: 1, minWidth: 0 },
 })

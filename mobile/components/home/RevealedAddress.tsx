@@ -25,5 +25,5 @@ export const RevealedAddress = ({ compact, ...address }: FullAddress & { compact
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   panel: { paddingVertical: 10, paddingLeft: 14, paddingRight: 6, borderRadius: RADIUS },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 })

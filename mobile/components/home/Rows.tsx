@@ -24,7 +24,7 @@ export const Rows = ({ rows }: { rows: Row[] }): ReactElement => {
 const styles = StyleSheet.create({
   rows: { borderTopWidth: 1 },
   row: { flexDirection: 'row', gap: 12, paddingVertical: 10, borderBottomWidth: 1 },
-  cell: { flex: 1 },
+  cell: { flex: 1, minWidth: 0 },
   given: { fontWeight: '500' },
   missing: { fontStyle: 'italic' },
 })
