@@ -102,7 +102,7 @@ test('a read that fails is tried again', async () => {
   const [{ spot, reaches }, owner] = [newSpot(), await newOwner()]
   await withStreamHeld(async () => {
     const id = await insertHome(owner, spot)
-    jest.spyOn(Listing, 'find').mockImplementationOnce(() => {
+    jest.spyOn(User, 'find').mockImplementationOnce(() => {
       throw new mongo.MongoNetworkError('The database is away')
     })
     await refreshSearch({ listingIds: [id] })

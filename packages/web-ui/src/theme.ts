@@ -49,6 +49,7 @@ export const theme = createTheme({
     MuiIconButton: { styleOverrides: { root: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET } } },
     MuiLink: { styleOverrides: { root: { color: COLOURS.link, textDecorationColor: 'currentColor' } } },
     MuiPaper: { styleOverrides: { outlined: { borderColor: COLOURS.hairline } } },
+    MuiInputBase: { styleOverrides: { input: { '&::placeholder': { color: '#6b6b6b', opacity: 1 } } } },
     MuiOutlinedInput: { styleOverrides: { root: { backgroundColor: COLOURS.paper }, notchedOutline: { borderColor: '#8c8c8c' } } },
     MuiFormHelperText: { styleOverrides: { root: { marginInline: 0, fontSize: '0.875rem' } } },
     MuiDialog: { styleOverrides: { paper: { margin: 16 }, paperFullWidth: { width: 'calc(100% - 32px)' } } },

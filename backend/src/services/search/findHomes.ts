@@ -1,16 +1,16 @@
 import type * as z from 'zod'
 import { milesBetween, withinBounds, type Point } from '@latchkey/contract/rules/geometry'
-import { matchesSearch, searchArea } from '@latchkey/contract/rules/matching'
+import { inArea, matchesFilters, searchArea } from '@latchkey/contract/rules/matching'
 import { defaultRadius } from '@latchkey/contract/rules/radius'
 import type { Place } from '@latchkey/contract/schemas/places'
 import type { Pin, ReadMatchQuery, searchPageSchema, SearchQuery } from '@latchkey/contract/schemas/search'
 import type { StoredUser } from '@/models/User'
-import { isLive, loadHomes, type Home } from '@/services/listings/homes'
+import { isLive, type Home } from '@/services/listings/homes'
 import { cardView } from '@/services/privacy/views'
 import { savedAmong } from '@/services/shortlist/shortlist'
 import { refreshSearch } from '.'
-import { entryOf } from './readHomes'
-import { alternativesTo, countMatches, pinsOf, type Criteria } from './matches'
+import { entryOf, readPage } from './readHomes'
+import { alternativesTo, countMatches, inOneShape, pinsOf, type Criteria } from './matches'
 import { firstAfter, fromCursor, toCursor, type Position } from './order'
 import { resolveOrigin } from './origin'
 
@@ -19,19 +19,20 @@ const MOST_TRIES = 3
 
 const settle = (query: ReadMatchQuery): Criteria & { place?: Place } => {
   const { origin, place } = resolveOrigin(query)
-  return { origin, place, radius: query.radius ?? defaultRadius(origin), filters: query.filters ?? {}, within: query.within }
+  return { origin, place, radius: query.radius ?? defaultRadius(origin), filters: inOneShape(query.filters ?? {}), within: query.within }
 }
 
 const pointOf = ({ listing }: Home): Point => ({ lat: listing.approxLat, lng: listing.approxLng })
 
 /** Whether the database still agrees that this home belongs at this position in these results. */
 const stillFits = (home: Home, position: Position, { origin, radius, filters, within }: Criteria): boolean => {
-  const { rentPcm, publishedMs } = entryOf(home.listing)
+  const [entry, point] = [entryOf(home.listing), pointOf(home)]
   return isLive(home)
-    && rentPcm === position.rentPcm
-    && publishedMs === position.publishedMs
-    && matchesSearch(home.listing, searchArea(origin, radius), filters)
-    && (!within || withinBounds(pointOf(home), within))
+    && entry.rentPcm === position.rentPcm
+    && entry.publishedMs === position.publishedMs
+    && matchesFilters(entry, filters)
+    && inArea(point, searchArea(origin, radius))
+    && (!within || withinBounds(point, within))
 }
 
 /** A page of results. The index picks the homes, and each is then read from the database and checked. */
@@ -50,7 +51,7 @@ export const findHomes = async (viewer: StoredUser | undefined, query: SearchQue
     }
     const page = kept.slice(0, limit)
     const listingIds = page.map(({ id }) => id)
-    const [homes, saved] = await Promise.all([loadHomes(listingIds), savedAmong(viewer, listingIds)])
+    const [homes, saved] = await Promise.all([readPage(listingIds), savedAmong(viewer, listingIds)])
     const items = page.flatMap((position) => {
       const home = homes.get(position.id)
       return home && stillFits(home, position, criteria)

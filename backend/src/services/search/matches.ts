@@ -9,6 +9,10 @@ import type { Cell, Visit } from './cell'
 /** A search with its place and radius settled. */
 export interface Criteria { origin: Origin, radius: Radius, filters: Filters, within?: Bounds }
 
+/** The predicate runs tens of thousands of times a search, and runs faster when its filters always have the same keys. */
+export const inOneShape = ({ minRent, maxRent, minBeds, maxBeds, types, furnished, pets, students }: Filters): Filters =>
+  ({ minRent, maxRent, minBeds, maxBeds, types, furnished, pets, students })
+
 const cellsOf = ({ origin, radius, within }: Criteria): Cell[] => currentGrid().cellsIn(searchArea(origin, radius), within)
 
 /** With no filter and nothing to visit, a cell's size is its count. */
@@ -40,7 +44,7 @@ const nearestRadius = (criteria: Criteria): Alternative[] => {
 export const alternativesTo = (criteria: Criteria): Alternative[] => [
   ...nearestRadius(criteria),
   ...activeFilterGroups(criteria.filters)
-    .map((without) => ({ without, count: countMatches({ ...criteria, filters: withoutFilter(criteria.filters, without) }) }))
+    .map((without) => ({ without, count: countMatches({ ...criteria, filters: inOneShape(withoutFilter(criteria.filters, without)) }) }))
     .filter(({ count }) => count > 0)
     .sort((one, other) => other.count - one.count),
 ]

@@ -1,12 +1,28 @@
-import type { QueryFilter } from 'mongoose'
+import type { mongo } from 'mongoose'
 import { Listing, type StoredListing } from '@/models/Listing'
-import { isLive, withOwners } from '@/services/listings/homes'
+import { isLive, withOwners, type Home } from '@/services/listings/homes'
 import type { Entry } from './cell'
 
-const BATCH = 10_000
+/** Small enough that a batch is garbage before it is old, which keeps the heap from swelling during a build. */
+const BATCH = 1_000
 
 /** All that the index reads of a listing. */
-const INDEXED = 'ownerId status demo approxLat approxLng publishedAt rentPcm bedrooms propertyType furnished petsAllowed studentsSuitable'
+const INDEXED = Object.fromEntries([
+  'ownerId',
+  'status',
+  'demo',
+  'approxLat',
+  'approxLng',
+  'publishedAt',
+  'rentPcm',
+  'bedrooms',
+  'propertyType',
+  'furnished',
+  'petsAllowed',
+  'studentsSuitable',
+].map((field) => [field, 1]))
+
+const CARD = { ...INDEXED, 'masked.title': 1, 'approxArea': 1, 'availableFrom': 1, 'photos': { $slice: 1 } }
 
 export const entryOf = ({ _id, publishedAt, rentPcm, bedrooms, propertyType, furnished, petsAllowed, studentsSuitable }: StoredListing): Entry =>
   ({ id: String(_id), publishedMs: publishedAt?.getTime() ?? 0, rentPcm, bedrooms, propertyType, furnished, petsAllowed, studentsSuitable })
@@ -17,11 +33,32 @@ export interface Batch {
   live: StoredListing[]
 }
 
-/** Reads listings a batch at a time, with the indexed fields only. */
-export const readHomes = async (filter: QueryFilter<StoredListing>, onBatch: (batch: Batch) => void): Promise<void> => {
+/** Whether a home is live depends on these alone, so one of an owner's homes can answer for the others like it. */
+const standingOf = ({ ownerId, status, demo }: StoredListing): string => `${ownerId.toHexString()} ${status} ${demo}`
+
+const liveAmong = async (listings: StoredListing[]): Promise<StoredListing[]> => {
+  const standings = listings.map(standingOf)
+  const examples = new Map(listings.map((listing, at) => [standings[at], listing]))
+  const live = new Set((await withOwners([...examples.values()])).filter(isLive).map((home) => standingOf(home.listing)))
+  return listings.filter((_listing, at) => live.has(standings[at] as string))
+}
+
+/** Reads listings a batch at a time, with the indexed fields only. It uses the driver's cursor, since Mongoose's is slow over a whole collection. */
+export const readHomes = async (filter: mongo.Document, onBatch: (batch: Batch) => void): Promise<void> => {
   // A write that a failover undoes sends no change, so only what a majority holds may enter the index.
-  const cursor = Listing.find(filter, INDEXED).readConcern('majority').lean().cursor({ batchSize: BATCH })
-  await cursor.eachAsync(async (read) => {
-    onBatch({ read, live: (await withOwners(read)).filter(isLive).map((home) => home.listing) })
-  }, { batchSize: BATCH })
+  const cursor = Listing.collection.find<StoredListing>(filter, { projection: INDEXED, readConcern: 'majority', batchSize: BATCH })
+  try {
+    while (await cursor.hasNext()) {
+      const read = cursor.readBufferedDocuments()
+      onBatch({ read, live: await liveAmong(read) })
+    }
+  } finally {
+    await cursor.close()
+  }
+}
+
+/** The homes of one page, without their address or the long texts that no card shows. */
+export const readPage = async (ids: string[]): Promise<Map<string, Home>> => {
+  const homes = await withOwners(await Listing.find({ _id: { $in: ids } }, CARD).lean<StoredListing[]>())
+  return new Map(homes.map((home) => [String(home.listing._id), home]))
 }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import type { Types } from 'mongoose'
+import { Types } from 'mongoose'
 import pLimit from 'p-limit'
 import { describeError, logger } from '@/logger'
 import type { StoredListing } from '@/models/Listing'
@@ -12,6 +12,8 @@ type Id = Types.ObjectId | string
 export interface Changed { listingIds?: Id[], ownerIds?: Id[] }
 
 const RETRY_MS = 500
+
+const toObjectId = (id: string): Types.ObjectId => new Types.ObjectId(id)
 
 const putAll = (grid: Grid, listings: StoredListing[]): void => {
   for (const listing of listings) {
@@ -79,7 +81,7 @@ export class SearchIndex {
   private async readListings(ids: string[]): Promise<void> {
     const gone = new Set(ids)
     if (ids.length > 0) {
-      await readHomes({ _id: { $in: ids } }, ({ live }) => {
+      await readHomes({ _id: { $in: ids.map(toObjectId) } }, ({ live }) => {
         putAll(this.grid, live)
         live.forEach(({ _id }) => gone.delete(String(_id)))
       })
@@ -89,7 +91,7 @@ export class SearchIndex {
 
   private async readOwners(ids: string[]): Promise<void> {
     if (ids.length > 0) {
-      await readHomes({ ownerId: { $in: ids } }, ({ read, live }) => {
+      await readHomes({ ownerId: { $in: ids.map(toObjectId) } }, ({ read, live }) => {
         read.forEach(({ _id }) => this.grid.remove(String(_id)))
         putAll(this.grid, live)
       })

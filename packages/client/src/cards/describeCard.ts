@@ -19,20 +19,14 @@ export interface CardText {
   type: string
   availability: string
   distance?: string
-  /** The whole card as one sentence, for screen readers. */
-  spoken: string
 }
 
 /** What a home's card says, in the app and on the website alike. */
-export const describeCard = (card: Card): CardText => {
-  const text = {
-    monthly: formatMoney(card.rentPcm),
-    weekly: formatWeeklyRent(card.rentPw),
-    beds: card.propertyType === 'room' || (card.propertyType === 'studio' && card.bedrooms === 0) ? undefined : formatBeds(card.bedrooms),
-    type: propertyTypeLabel(card.propertyType),
-    availability: card.available ? formatAvailability(card.availableFrom) : messages('noLongerAvailable'),
-    distance: card.distanceMiles === undefined ? undefined : cardWords('away', { miles: formatMiles(Math.round(card.distanceMiles * 10) / 10) }),
-  }
-  const parts = [card.title, `${text.monthly} ${cardWords('aMonth')}`, text.weekly, text.beds, text.type, card.approxArea, text.distance, text.availability]
-  return { ...text, spoken: parts.filter(Boolean).join(', ') }
-}
+export const describeCard = (card: Card): CardText => ({
+  monthly: formatMoney(card.rentPcm),
+  weekly: formatWeeklyRent(card.rentPw),
+  beds: card.propertyType === 'room' || (card.propertyType === 'studio' && card.bedrooms === 0) ? undefined : formatBeds(card.bedrooms),
+  type: propertyTypeLabel(card.propertyType),
+  availability: card.available ? formatAvailability(card.availableFrom) : messages('noLongerAvailable'),
+  distance: card.distanceMiles === undefined ? undefined : cardWords('away', { miles: formatMiles(Math.round(card.distanceMiles * 10) / 10) }),
+})

@@ -1,7 +1,7 @@
-import { keepPreviousData, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query'
+import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query'
 import { useEffect, useLayoutEffect, useMemo, useRef } from 'react'
 import { messages } from '@latchkey/contract/lang/messages'
-import { matchQueryOf, namesPlace, searchOf, searchPlaceOf, type Search, type SearchTerms } from '@latchkey/contract/rules/search'
+import { matchQueryOf, namesPlace, searchOf, searchPlaceOf, type MatchQuery, type Search, type SearchTerms } from '@latchkey/contract/rules/search'
 import type { Card } from '@latchkey/contract/schemas/listingViews'
 import type { Place } from '@latchkey/contract/schemas/places'
 import type { Alternative, SearchPage } from '@latchkey/contract/schemas/search'
@@ -44,6 +44,8 @@ const startAfresh = (queryKey: QueryKey): void => {
   void queryClient.invalidateQueries({ queryKey, refetchType: 'none' })
 }
 
+const samePlace = (one: MatchQuery, other: MatchQuery): boolean => (['placeId', 'q', 'lat', 'lng'] as const).every((part) => one[part] === other[part])
+
 const completed = (terms: SearchTerms, place: Place | undefined): Search | undefined => {
   const { lat, lng, placeLabel } = terms
   if (place) {
@@ -64,12 +66,12 @@ export const useResults = (terms: SearchTerms, { returning = false } = {}): Resu
     staleTime: KEEP_STILL_MS,
     refetchOnWindowFocus: false,
     // Only the last search's place is used, so that the controls hold still while a filter or the order changes.
-    placeholderData: keepPreviousData,
+    placeholderData: (pages, last) => last && samePlace(last.queryKey[1] as MatchQuery, query) ? pages : undefined,
     ...BY_CURSOR,
     ...KEEP_OFFLINE,
   })
   const data = list.isPlaceholderData ? undefined : list.data
-  const place = data || list.data?.place?.id === terms.placeId ? list.data?.place : undefined
+  const place = list.data?.place
   const search = useMemo(() => completed(terms, place), [terms, place])
 
   const answered = data && search
@@ -81,6 +83,10 @@ export const useResults = (terms: SearchTerms, { returning = false } = {}): Resu
     }
   }, [answered])
 
+  const refetch = (): unknown => {
+    startAfresh(['results', query])
+    return list.refetch()
+  }
   const unknown = list.error && toApiError(list.error).code === 'place_not_found' ? messages('placeNotFound') : undefined
-  return { list: { ...list, data }, search, placeFault: namesPlace(terms) ? unknown : searchWords('needsPlace') }
+  return { list: { ...list, data, refetch }, search, placeFault: namesPlace(terms) ? unknown : searchWords('needsPlace') }
 }
