@@ -22,6 +22,7 @@ export const viteConfig = (base: string, devPort: number): UserConfig => ({
   base,
   plugins: [react(), withoutI18nFormatters, { name: 'product-name', transformIndexHtml: { order: 'pre', handler: (page) => page.replaceAll('%PRODUCT_NAME%', PRODUCT_NAME) } }],
   resolve: { tsconfigPaths: true },
+  build: { license: { fileName: 'licences.txt' } },
   server: {
     host: '127.0.0.1',
     port: devPort,
