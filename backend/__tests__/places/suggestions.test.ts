@@ -21,7 +21,7 @@ const seeded = (seed) => {
 }
 
 describe('postcodes', () => {
-  test.each(['ls62qt', 'LS6 2QT', ' ls6-2qt. ', '47 Alder Road, Leeds LS6 2QT'])('%s is LS6 2QT', async (q) => {
+  test.each(['ls62qt', 'LS6 2QT', ' ls6-2qt. ', '47 Alder Road, Leeds LS6 2QT', 'LS6 2QT Leeds'])('%s is LS6 2QT', async (q) => {
     expect(await suggestions(q)).toMatchObject([{ id: 'LS6-2QT', label: 'LS6 2QT', kind: 'postcode', lat: expect.closeTo(53.82, 1) }])
   })
 

@@ -10,7 +10,7 @@ import type { Draft } from './settlements'
 /** The nearest larger thing that tells a reader where a place is. Northern Ireland's counties are known too roughly to be named. */
 const whereabouts = ({ name, town, council }: Draft): string | undefined =>
   [town?.name, council?.nation === 'northernIreland' ? undefined : council?.county, council && nationLabel(council.nation)]
-    .find((larger) => larger && larger !== name && `${larger} station` !== name)
+    .find((larger) => larger && larger !== name && usualKeyOf(`${larger} station`) !== usualKeyOf(name))
 
 const plainLabel = (place: Draft, namesakes: Draft[]): string => {
   const needsNoIntroduction = place.kind === 'city' && !namesakes.some((other) => other !== place && (other.kind === 'city' || other.kind === 'town'))

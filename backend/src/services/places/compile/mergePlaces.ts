@@ -61,7 +61,7 @@ const matchingKeys = ({ name, otherNames = [] }: SourcePlace): Set<string> => ne
 const LARGEST_FIRST = ['city', 'town', 'village', 'area', 'station']
 
 const asShown = (place: SourcePlace): SourcePlace =>
-  ({ ...place, name: tidyName(place.kind === 'station' ? `${place.name.replace(/( Railway)? Station$/i, '')} station` : place.name) })
+  ({ ...place, name: tidyName(place.kind === 'station' ? `${place.name.replace(/( Rail(way)?)? Station$/i, '')} station` : place.name) })
 
 /** Drops an obscure place that is one letter from the name of a neighbour, since it is that neighbour misspelt. */
 const withoutMisspellings = (places: MergedPlace[]): MergedPlace[] => {

@@ -2,7 +2,7 @@ import type { Place } from '@latchkey/contract/schemas/places'
 import { placeWords } from '@/lang/places'
 import { toPlace, type Gazetteer } from '../format'
 import { milesAcrossHalf } from '../ground'
-import { wordsOf } from '../spelling'
+import { keyOf, wordsOf } from '../spelling'
 import { bestOf, matchStart, matchTypos, matchWhole, type Match } from './matchNames'
 import { locate, suggestPostcodes } from './postcodes'
 import { matchQualified } from './qualifiers'
@@ -34,7 +34,7 @@ const matchText = (gazetteer: Gazetteer, words: string[], nameWords?: number): M
   }
   const direct = matchStart(gazetteer, key, LIMIT)
   if (gazetteer.abroad.has(key)) {
-    return direct.filter(({ place, exact, score }) => exact ? score >= DESPITE_ABROAD.exact : place.rank >= DESPITE_ABROAD.unfinished)
+    return direct.filter(({ place, exact, score }) => exact ? score >= DESPITE_ABROAD.exact : place.rank >= DESPITE_ABROAD.unfinished && keyOf(place.name).startsWith(key))
   }
   const exact = direct.filter((match) => match.exact)
   const typos = direct.length === LIMIT || nameWords || gazetteer.abroad.has(words.at(-1) ?? '') ? [] : matchTypos(gazetteer, key)
@@ -47,9 +47,10 @@ const matchText = (gazetteer: Gazetteer, words: string[], nameWords?: number): M
   return bestOf([...direct, ...typos.map((match) => ({ ...match, score: match.score - doubt })), ...direct.length > 0 || words.length > MOST_WORDS_WITHOUT_COMMAS ? [] : matchQualified(gazetteer, words)], LIMIT)
 }
 
-/** A full postcode at the end of an address says more than the rest of it. */
-const postcodeEnding = (gazetteer: Gazetteer, words: string[]): Place[] => {
-  const located = words.length > 1 && /\d/.test(words.at(-1) ?? '') && (locate(gazetteer, words.slice(-2)) ?? locate(gazetteer, words.slice(-1)))
+/** A full postcode in an address says more than the rest of it. */
+const postcodeAmong = (gazetteer: Gazetteer, words: string[]): Place[] => {
+  const located = words.length > 1
+    && words.map((word, at) => /\d/.test(word) && (locate(gazetteer, words.slice(at, at + 2)) ?? locate(gazetteer, [word]))).findLast(Boolean)
   return located ? suggestPostcodes(gazetteer, wordsOf(located.postcode), LIMIT) : []
 }
 
@@ -87,7 +88,7 @@ export const suggest = (gazetteer: Gazetteer, text: string): Place[] => {
     return []
   }
   const plain = withoutFiller(words)
-  const postcodes = [...suggestPostcodes(gazetteer, plain, LIMIT), ...postcodeEnding(gazetteer, plain)]
+  const postcodes = [...suggestPostcodes(gazetteer, plain, LIMIT), ...postcodeAmong(gazetteer, plain)]
   if (postcodes.length > 0 || plain.length > MOST_WORDS) {
     return postcodes.filter((place, at) => postcodes.findIndex(({ id }) => id === place.id) === at)
   }

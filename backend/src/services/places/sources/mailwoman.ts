@@ -47,7 +47,7 @@ const readNodes = (bytes: Buffer): Map<number, Node> => {
     return [id, {
       id,
       type: bytes.readUInt8(at + 4),
-      name: bytes.toString('utf8', stringStart(name), stringStart(name + 1)).replace(/ Community$/, ''),
+      name: bytes.toString('utf8', stringStart(name), stringStart(name + 1)).replace(/^The City of | Community$/, ''),
       fame: bytes.readFloatLE(at + 12),
       lat: bytes.readFloatLE(at + 16),
       lng: bytes.readFloatLE(at + 20),
