@@ -28,7 +28,7 @@ test('an alert shows its criteria and UK time, and can be turned off', async () 
   await renderAlerts()
   expect(await screen.findByText('Homes within 5 miles of the centre of Leeds · Up to £1,200')).toBeOnTheScreen()
   expect(screen.getByText(/^Daily: 08:00 UK time/)).toBeOnTheScreen()
-  fireEvent(screen.getByRole('switch'), 'valueChange', false)
+  fireEvent(screen.getByLabelText('Emails for Near work'), 'valueChange', false)
   expect(await screen.findByText('Off. No emails are sent.')).toBeOnTheScreen()
 })
 

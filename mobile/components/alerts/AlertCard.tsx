@@ -28,7 +28,7 @@ export const AlertCard = ({ alert }: { alert: Alert }): ReactElement => {
             <Text variant="bodyMedium" style={{ color: colours.onSurfaceVariant }}>{describeSchedule({ ...alert, active })}</Text>
           </View>
         </TouchableRipple>
-        <View style={styles.toggle}><Switch aria-label={alertWords('toggle', { name })} hitSlop={12} value={active} onValueChange={setActive} /></View>
+        <View style={styles.toggle}><Switch accessibilityLabel={alertWords('toggle', { name })} hitSlop={12} value={active} onValueChange={setActive} /></View>
       </View>
       <View style={[styles.actions, { borderColor: colours.outlineVariant }]}>
         {ALERT_ACTIONS.map((each) => (
