@@ -24,8 +24,11 @@ const INDEXED = Object.fromEntries([
 
 const CARD = { ...INDEXED, 'masked.title': 1, 'approxArea': 1, 'availableFrom': 1, 'photos': { $slice: 1 } }
 
+/** `String(id)` is a chain of joined pieces, several times the size of the same text in one piece. */
+const compactId = ({ id }: mongo.ObjectId): string => Buffer.from(id).toString('hex')
+
 export const entryOf = ({ _id, publishedAt, rentPcm, bedrooms, propertyType, furnished, petsAllowed, studentsSuitable }: StoredListing): Entry =>
-  ({ id: String(_id), publishedMs: publishedAt?.getTime() ?? 0, rentPcm, bedrooms, propertyType, furnished, petsAllowed, studentsSuitable })
+  ({ id: compactId(_id), publishedMs: publishedAt?.getTime() ?? 0, rentPcm, bedrooms, propertyType, furnished, petsAllowed, studentsSuitable })
 
 export interface Batch {
   read: StoredListing[]
@@ -50,7 +53,9 @@ export const readHomes = async (filter: mongo.Document, onBatch: (batch: Batch) 
   try {
     while (await cursor.hasNext()) {
       const read = cursor.readBufferedDocuments()
-      onBatch({ read, live: await liveAmong(read) })
+      // The database finds the next batch while this one's owners are read.
+      const [live] = await Promise.all([liveAmong(read), cursor.hasNext()])
+      onBatch({ read, live })
     }
   } finally {
     await cursor.close()
