@@ -9,7 +9,14 @@
     <meta name="description" content="Find a home to rent anywhere in the UK and deal directly with its landlord, with no fees.">
   </head>
   <body style="margin:0;background:#fafafa">
-    <div id="root"></div>
+    <div id="root">
+      <!-- The header as it will be, for a slow connection to show until the script replaces it. -->
+      <div style="background:#fff;box-shadow:0 1px 0 #ddd">
+        <div style="display:flex;align-items:center;gap:8px;box-sizing:border-box;max-width:1240px;height:64px;margin:auto;padding:0 16px;color:#1a1a1a;font:700 22px system-ui,sans-serif;letter-spacing:-.02em">
+          <img src="/icon.svg" alt="" width="30" height="30">%PRODUCT_NAME%
+        </div>
+      </div>
+    </div>
     <script type="module" src="/src/main.tsx"></script>
   </body>
 </html>

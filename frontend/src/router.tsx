@@ -2,6 +2,8 @@ import { createBrowserRouter } from 'react-router'
 import { CrashNotice } from '@latchkey/web-ui/CrashNotice'
 import { lazyPage } from '@latchkey/web-ui/lazyPage'
 import { Layout } from '@/components/Layout'
+import FrontPage from '@/pages/FrontPage'
+import ResultsPage from '@/pages/ResultsPage'
 
 export const router = createBrowserRouter([{
   element: <Layout />,
@@ -10,8 +12,9 @@ export const router = createBrowserRouter([{
   children: [{
     errorElement: <CrashNotice />,
     children: [
-      { path: '/', lazy: lazyPage(() => import('@/pages/FrontPage')) },
-      { path: '/search', lazy: lazyPage(() => import('@/pages/ResultsPage')) },
+      // Most visits start on these two, so they come with the first script and not a round trip later.
+      { path: '/', element: <FrontPage /> },
+      { path: '/search', element: <ResultsPage /> },
       { path: '/homes/:id', lazy: lazyPage(() => import('@/pages/ListingPage')) },
       { path: '/shortlist', lazy: lazyPage(() => import('@/pages/ShortlistPage')) },
       { path: '/sign-in', lazy: lazyPage(() => import('@/pages/SignInPage')) },
