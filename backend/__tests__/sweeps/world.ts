@@ -4,6 +4,7 @@ import { emailKeyOf } from '@/database/secret'
 import { Closure } from '@/models/Closure'
 import { EnquiryRefusals } from '@/models/EnquiryRefusals'
 import { addModerator } from '@/services/moderation/moderators'
+import { refreshSearch } from '@/services/search'
 import { leedsAlert, mailSettled, runAlerts } from '../support/alerts'
 import { picture, publishHome, sendPhoto } from '../support/publishing'
 import { eventually } from '../support/waiting'
@@ -122,6 +123,8 @@ export const buildWorld = async (server) => {
   await ok(moderator.post(`/admin/accounts/${suspended.id}/suspend`, { reason: 'A reason in confidence' }))
   await ok(leaver.delete('/account'))
   await settled()
+  // The search index is brought up to date, or it could change between two readings.
+  await refreshSearch({ listingIds: [...homes, ...nearby].map(({ id }) => id), ownerIds: [suspended.id, leaver.id] })
   const mark = { count: 9, marked: true, lastAt: new Date(), expiresAt: new Date(Date.now() + 86_400_000) }
   await EnquiryRefusals.create([contact, ...crowd].map(({ id, email }) => ({ ...mark, _id: emailKeyOf(email), userId: id })))
 

@@ -60,6 +60,9 @@ const isShortForm = (scene: Scene, { from, to, exact }: Sighting, name: Name): b
   if (name.everyday || !words[from]?.capital) {
     return standsAlone && (named || (previous === 'on' && (!name.everyday || words[from]?.capital === true)))
   }
+  if (standsAlone && leadUp(words, from, 5).some((word) => word === 'corner' || word === 'junction')) {
+    return true
+  }
   if ((next?.capital && !standsAlone && !scene.places.has(next.text)) || HEADING_FOR.has(previous) || endsAnotherName(scene, from)) {
     return named
   }
@@ -109,6 +112,10 @@ const givesAway = (scene: Scene, sighting: Sighting, name: Name): boolean => {
     return false
   }
   const punctuated = !wordAfter(scene.words, sighting.typeAt) && sighting.typeAt > sighting.from
+  // "2 bath, street parking" is a list, even for a home at 2 Bath Street.
+  if (punctuated && name.everyday && COMPOUND_ENDS.has(wordAfter(scene.words, sighting.to)?.text)) {
+    return false
+  }
   const plainlyAName = !name.everyday && !(punctuated && (name.isPlace || !sighting.exact || wordAfter(scene.words, sighting.to)?.capital === false))
   return scene.isNumbered(sighting.from) || plainlyAName || readsAsName(scene, sighting, name)
 }

@@ -71,6 +71,12 @@ const startOfLabel = (words: Word[], from: number): number => {
   return isLabel(start, UNIT_WORDS) && (words[start]?.link !== 'stop' || words[start - 1]?.text.endsWith('pt')) ? start - 1 : start
 }
 
+/** As `startOfLabel`, but "1 bed flat 5 Station Road" keeps its "flat". */
+const startOfDoor = (words: Word[], from: number): number => {
+  const start = startOfLabel(words, from)
+  return start < from && wordBefore(words, start)?.text.startsWith('bed') ? start + 1 : start
+}
+
 /** Whether the words around a number say that it is the one on the door. */
 const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boolean): boolean => {
   const { from, to, text } = sighting
@@ -113,7 +119,7 @@ const numbersBefore = (words: Word[], names: Run[]): Run[] => names.flatMap(({ f
   const isDoor = (index: number): boolean => words[index]?.digits === true && words[index].text.length <= 3 && !startsInsideSomething(words, index)
   const other = LINKS_TWO_DOORS.has(wordBefore(words, at)?.text) ? at - 2 : /^[-–/]$/.test(word?.gap ?? '') ? at - 1 : at
   const first = [other, at].find(isDoor)
-  return word?.digits && first !== undefined ? [{ from: startOfLabel(words, first), to: from }] : []
+  return word?.digits && first !== undefined ? [{ from: startOfDoor(words, first), to: from }] : []
 })
 
 /** The numbers that give the home away: those beside one of its names, and those that the text calls its number. */
@@ -123,7 +129,7 @@ export const findNumbers = (words: Word[], sightings: NumberSighting[], names: R
   const ends = new Set(names.map(({ to }) => to))
   // From the right, so that "Flat 2, 35 Rowan Street" is followed back from its name.
   for (const [index, sighting] of sightings.toReversed().entries()) {
-    const from = startOfLabel(words, sighting.from)
+    const from = startOfDoor(words, sighting.from)
     const next = wordAfter(words, sighting.to)
     const isNumeral = sighting.text.length > 1 || words[sighting.from]?.digits === true || from < sighting.from
     const followsAnother = sightings[sightings.length - index - 2]?.to === sighting.from

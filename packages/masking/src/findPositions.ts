@@ -48,7 +48,8 @@ const MAP_SITES = pattern(String.raw`(?:^|[/.(:])(?:
 )|[?&#](?:lat|mlat|ll|map)=\d`, 'i')
 
 const THREE_DOTTED_WORDS = /(?<![\p{L}\d@./-])\p{L}{3,24}\.\p{L}{3,24}\.\p{L}{3,24}(?![\p{L}\d@/]|\.\p{L})/gu
-const THREE_WORDS_HINTED = pattern(String.raw`\b(?:3|three) words[^\n:]{0,24}: ?(?<secret>${WORD}[, ]{1,2}${WORD}[, ]{1,2}${WORD})`, 'giu')
+const THREE_WORDS_HINTED = pattern(String.raw`(?:\b(?:3|three) words[^\n:]{0,24}: ?|${THREE_WORDS_CUE} (?!(?:address|location|code|ref|app|link|details|available|and|is|are|on|for|to|if)\b))
+  (?<secret>${WORD}[, ]{1,2}${WORD}[, ]{1,2}${WORD})`, 'giu')
 const WEB_ADDRESS = /^www\.|\.(?:com|org|net|gov|info|scot|wales|london|pdf|jpg)$/i
 
 const spanOf = (match: RegExpExecArray): Span => {

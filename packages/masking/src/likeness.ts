@@ -11,8 +11,14 @@ const sorted = (text: string): string => [...text].sort().join('')
 const undoubled = (text: string): string => text.replace(/(.)\1/g, '$1')
 const consonants = (text: string): string => text.charAt(0) + text.slice(1).replace(/[aeiou]/g, '')
 
-/** "Vic" for Victoria. */
-export const isClipped = (typed: string, meant: string): boolean => typed.length >= 3 && meant.length >= 7 && typed.length <= 5 && meant.startsWith(typed)
+const isContraction = (typed: string, meant: string): boolean => {
+  const matched = [...meant].reduce((count, letter) => count + (letter === typed[count] ? 1 : 0), 0)
+  return typed === consonants(typed) && typed[0] === meant[0] && matched === typed.length
+}
+
+/** "Vic" for Victoria, or "Mkt" for Market. */
+export const isClipped = (typed: string, meant: string): boolean =>
+  typed.length >= 3 && typed.length <= 5 && ((meant.length >= 7 && meant.startsWith(typed)) || isContraction(typed, meant))
 
 /** Whether `typed` could be a slip for `meant`. Longer words are allowed more, and so is one with `slack`. */
 export const isSlipFor = (typed: string, meant: string, slack: number = 0): boolean => {

@@ -109,7 +109,7 @@ const toName = (words: string[], places: Set<string>): Name => {
     type,
     definite,
     everyday: core.every(isEveryday),
-    isPlace: core.every((word) => places.has(word)),
+    isPlace: places.has(core.join('')) || core.every((word) => places.has(word)),
   }
 }
 

@@ -21,6 +21,7 @@ const EVERYDAY = wordSet(`
   clean bright modern quiet cosy warm light airy spacious lovely nice good safe secure friendly tidy fresh smart stylish beautiful stunning
   charming perfect ideal cheap luxury comfortable homely peaceful period detached semi terraced refurbished decorated welcome considered allowed
   let move live work relax enjoy eat sleep play love book viewing today soon ready area location local transport month week year free
+  mon tue wed thu thur fri sat marketplace
   victorian georgian edwardian dark older other part mile full fully hot cold fast dry best must see
 `)
 
