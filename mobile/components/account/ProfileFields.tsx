@@ -42,7 +42,7 @@ export const PreferenceSwitch = ({ user, name }: { user: User, name: PreferenceN
         {error ? <ErrorText>{error}</ErrorText> : <Hint>{hint}</Hint>}
       </View>
       {/* In a browser, a click on the switch would otherwise reach the row as well. */}
-      <Pressable accessible={false} tabIndex={-1}><Switch aria-label={label} value={on} onValueChange={set} /></Pressable>
+      <Pressable accessible={false} tabIndex={-1}><Switch accessibilityLabel={label} value={on} onValueChange={set} /></Pressable>
     </Pressable>
   )
 }
