@@ -59,7 +59,7 @@ export const FilterFields = ({ form: { draft, faults, change } }: { form: Filter
         {TOGGLES.map((toggle) => (
           <View key={toggle} style={styles.toggle}>
             <Text aria-hidden variant="bodyLarge" style={styles.fill}>{describeFilter({}, toggle)}</Text>
-            <Switch aria-label={describeFilter({}, toggle)} value={draft[toggle]} onValueChange={(on) => change({ [toggle]: on })} />
+            <Switch accessibilityLabel={describeFilter({}, toggle)} value={draft[toggle]} onValueChange={(on) => change({ [toggle]: on })} />
           </View>
         ))}
       </View>
