@@ -79,6 +79,9 @@ export const launchMongod = async (folder: string, access: Access): Promise<Chil
     keyFile,
     '--oplogSize',
     '256',
+    // A server that is killed leaves its open transactions holding their records for this long.
+    '--setParameter',
+    'transactionLifetimeLimitSeconds=20',
     // Its log of slow queries would quote users' data.
     '--slowOpSampleRate',
     '0',
