@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises'
-import { neighbours, report } from '../backend/__tests__/closing/lives'
+import { enquire, neighbours, report } from '../backend/__tests__/closing/lives'
 import { newEmail } from '../backend/__tests__/support/callers'
 import { runCli } from '../backend/__tests__/support/processes'
 import { INTERFACES } from './support/accounts'
@@ -12,6 +12,7 @@ for (const { name, where, open } of INTERFACES) {
     await landlord.patch('/me', { displayName: 'W'.repeat(60) }).expect(200)
     const elsewhere = await server.signIn({ email: newEmail('a-rather-long-address-that-has-to-wrap-somewhere') })
     await report(elsewhere, 'listing', home, { reason: 'misleading' })
+    await enquire(elsewhere, home)
     await elsewhere.post('/blocks', { userId: landlord.id }).expect(204)
     const page = await open(device, server, elsewhere.email, '/account')
 

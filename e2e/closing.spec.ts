@@ -3,7 +3,7 @@ import { newEmail } from '../backend/__tests__/support/callers'
 import { INTERFACES } from './support/accounts'
 import { expect, test } from './support/fixtures'
 import { inspect } from './support/inspect'
-import { askForCode, completeSignIn } from './support/signIn'
+import { askForCode, completeSignIn, signInToSite } from './support/signIn'
 
 const closeButton = (page) => page.getByRole('button', { name: 'Close my account' })
 const confirmation = (page) => page.getByRole('heading', { name: 'Your account is closed' })
@@ -97,7 +97,34 @@ for (const [index, { name, where, open }] of INTERFACES.entries()) {
     await expect(confirmation(page)).toBeVisible()
     await expect(page.getByText('This account has been closed')).toHaveCount(0)
   })
+
+  test(`a device that was signed out before the closing loses its unsent work too, ${where}`, async ({ device, server }) => {
+    const { renter, home } = await neighbours(server)
+    const page = await open(device, server, renter.email, `/homes/${home.id}`)
+    await page.getByRole('button', { name: /^Report/ }).click()
+    await page.getByLabel('Details (optional)').fill('Half written')
+    const { id } = (await renter.get('/me/sessions')).body.items.find(({ current }) => !current)
+    await renter.delete(`/me/sessions/${id}`).expect(204)
+    await expect(page.getByText('You have been signed out')).toBeVisible()
+    expect(await storedOn(page)).toContain('Half written')
+
+    await renter.delete('/account').expect(204)
+    await page.reload()
+    await expect(page.getByText('This account has been closed')).toBeVisible()
+    await expect.poll(() => storedOn(page)).not.toMatch(new RegExp(`Half written|${renter.id}`))
+  })
 }
+
+test('a tab whose cookie another tab has used up still says that the account is closed', async ({ site, server }) => {
+  const user = await server.signIn()
+  await signInToSite(site, server, user.email)
+  const [socket] = await Promise.all([site.waitForEvent('websocket'), site.goto('/privacy')])
+  await socket.waitForEvent('framereceived')
+  await site.waitForLoadState('networkidle')
+  await site.context().clearCookies()
+  await user.delete('/account').expect(204)
+  await expect(site.getByText('This account has been closed')).toBeVisible()
+})
 
 test('someone with no app, signed out, finds the page from the footer, signs in by code and closes', async ({ site, server }) => {
   const user = await server.signIn()

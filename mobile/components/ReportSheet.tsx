@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Text, TouchableRipple } from 'react-native-paper'
-import { useReportForm, type ReportSheetProps } from '@latchkey/client/safety/useReportForm'
+import { Text } from 'react-native-paper'
+import { REASON_CHOICES, useReportForm, type ReportSheetProps } from '@latchkey/client/safety/useReportForm'
 import { safetyWords } from '@latchkey/client/safety/words'
-import { REPORT_REASONS } from '@latchkey/contract/choices'
-import { reportReasonLabel } from '@latchkey/contract/lang/reportLabels'
 import { LIMITS } from '@latchkey/contract/limits'
-import { TOUCH_TARGET, useColours } from '@/theme'
+import { useColours } from '@/theme'
 import { Button } from './Button'
 import { ErrorText } from './ErrorText'
 import { Field } from './Field'
-import { Glyph } from './Glyph'
+import { ChoiceField } from './messaging/ChoiceField'
 import { Sheet } from './Sheet'
 
 const OpenSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {
@@ -34,17 +31,7 @@ const OpenSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {
   return (
     <Sheet title={form.title} onClose={onClose} footer={footer}>
       <Text variant="bodyMedium" style={{ color: colours.onSurfaceVariant }}>{form.intro}</Text>
-      <View role="radiogroup" aria-label={safetyWords('reason')}>
-        <Text variant="titleSmall" style={form.reasonError ? { color: colours.error } : undefined}>{safetyWords('reason')}</Text>
-        {REPORT_REASONS.map((reason) => (
-          <TouchableRipple key={reason} role="radio" aria-checked={reason === form.reason} onPress={() => form.setReason(reason)}>
-            <View style={styles.choice}>
-              {reason === form.reason ? <Glyph name="radiobox-marked" size={24} colour={colours.primary} /> : <Glyph name="radiobox-blank" size={24} />}
-              <Text variant="bodyLarge" style={styles.label}>{reportReasonLabel(reason)}</Text>
-            </View>
-          </TouchableRipple>
-        ))}
-      </View>
+      <ChoiceField label={safetyWords('reason')} choices={REASON_CHOICES} value={form.reason ?? ''} onChange={form.setReason} />
       <Field label={safetyWords('details')} hint={form.detailsHint} multiline numberOfLines={3} maxLength={LIMITS.reportDetails} value={form.details} onChangeText={form.setDetails} />
     </Sheet>
   )
@@ -52,8 +39,3 @@ const OpenSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {
 
 /** Reports a home or a conversation. Open it only for someone who is signed in. */
 export const ReportSheet = (props: ReportSheetProps): ReactElement | null => props.open ? <OpenSheet {...props} /> : null
-
-const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET },
-  label: { flex: 1 },
-})

@@ -10,7 +10,8 @@ const NOBODY = '0123456789abcdef01234567'
 
 describe('blocks', () => {
   test('a block is made once however often it is asked for, is listed only to its maker, and can be lifted', async () => {
-    const { landlord, renter } = await neighbours(server)
+    const { landlord, renter, home } = await neighbours(server)
+    await enquire(renter, home)
     await Promise.all([1, 2, 3, 4].map(() => renter.post('/blocks', { userId: landlord.id }).expect(204)))
     expect(await Block.countDocuments({ blockerId: renter.id })).toBe(1)
     expect((await renter.get('/blocks')).body).toMatchObject({ items: [{ blockedId: landlord.id, displayName: 'Lena Landlord' }], nextCursor: null })
@@ -20,6 +21,22 @@ describe('blocks', () => {
     expect(await Block.countDocuments({ blockerId: renter.id })).toBe(1)
     await renter.delete(`/blocks/${landlord.id}`).expect(204)
     expect((await renter.get('/blocks')).body.items).toEqual([])
+  })
+
+  test('blocking a landlord tells a stranger nothing of a name that holds the address, and either side of a conversation is named', async () => {
+    const { landlord, renter, home } = await neighbours(server)
+    await landlord.patch('/me', { displayName: '9 Birch Lane Ltd' }).expect(200)
+    await enquire(renter, home)
+    const stranger = await server.signIn()
+    const namesOnBlocking = async (blocker, { id }) => {
+      await blocker.post('/blocks', { userId: id }).expect(204)
+      const blocks = [...(await blocker.get('/blocks')).body.items, ...(await blocker.get('/me/export')).body.blocks]
+      return [...new Set(blocks.map(({ displayName }) => displayName))]
+    }
+
+    expect(await namesOnBlocking(stranger, landlord)).toEqual(['Someone you have no conversation with'])
+    expect(await namesOnBlocking(renter, landlord)).toEqual(['9 Birch Lane Ltd'])
+    expect(await namesOnBlocking(landlord, renter)).toEqual(['Rory Renter'])
   })
 
   test('nobody can block themselves, a closed account or an id that is no one\'s', async () => {

@@ -3,7 +3,7 @@ import type { Controller } from '@/routes/controller'
 import { clearSessionCookie, readCaller, requireOwnOrigin, setSessionCookie } from '@/middlewares/credentials'
 import { networkKeyOf } from '@/middlewares/network'
 import type { Caller } from '@/services/accounts/caller'
-import { endSession, refreshSession } from '@/services/accounts/sessions'
+import { endSession, hasClosed, refreshSession } from '@/services/accounts/sessions'
 import { signIn } from '@/services/accounts/signIn'
 import { sendCode } from '@/services/accounts/signInCodes'
 import { signToken } from '@/services/accounts/tokens'
@@ -27,9 +27,12 @@ export const authController: Controller<typeof authRoutes> = {
   },
   'POST /auth/refresh': async ({ body }) => withTokens(await refreshSession(body.refreshToken)),
   // No access rule fits: a guest gets an answer, and a suspended user must not pass for one.
-  'GET /auth/session': async ({ request, response }) => {
+  'GET /auth/session': async ({ query, request, response }) => {
     const caller = await readCaller(request, response)
-    return { user: caller ? selfView(caller.user) : null }
+    if (caller) {
+      return { user: selfView(caller.user) }
+    }
+    return query.lastUserId && await hasClosed(query.lastUserId) ? { user: null, closed: true as const } : { user: null }
   },
   'POST /auth/sign-out': async ({ caller, request, response }) => {
     await endSession(caller.user._id, caller.session._id)

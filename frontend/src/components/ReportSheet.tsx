@@ -13,10 +13,8 @@ import TextField from '@mui/material/TextField'
 import Typography from '@mui/material/Typography'
 import { useId, type ReactElement } from 'react'
 import { common } from '@latchkey/client/lang/common'
-import { useReportForm, type ReportSheetProps } from '@latchkey/client/safety/useReportForm'
+import { REASON_CHOICES, useReportForm, type ReportSheetProps } from '@latchkey/client/safety/useReportForm'
 import { safetyWords } from '@latchkey/client/safety/words'
-import { REPORT_REASONS } from '@latchkey/contract/choices'
-import { reportReasonLabel } from '@latchkey/contract/lang/reportLabels'
 import { LIMITS } from '@latchkey/contract/limits'
 import { ConfirmDialog } from '@latchkey/web-ui/ConfirmDialog'
 import { TOUCH_TARGET } from '@latchkey/web-ui/theme'
@@ -31,13 +29,13 @@ const OpenSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {
   return (
     <Dialog open onClose={onClose} fullWidth maxWidth="xs">
       <DialogTitle>{form.title}</DialogTitle>
-      <DialogContent sx={{ display: 'grid', gap: 2, pb: 1 }}>
+      <DialogContent dividers sx={{ display: 'grid', gap: 2 }}>
         <Typography color="textSecondary">{form.intro}</Typography>
         <FormControl error={Boolean(form.reasonError)}>
           <Typography id={reasonId} variant="h3" component="p" color={form.reasonError && 'error'}>{safetyWords('reason')}</Typography>
-          <RadioGroup aria-labelledby={reasonId} value={form.reason}>
-            {REPORT_REASONS.map((reason) => (
-              <FormControlLabel key={reason} value={reason} label={reportReasonLabel(reason)} control={<Radio onChange={() => form.setReason(reason)} />} sx={{ minHeight: TOUCH_TARGET }} />
+          <RadioGroup aria-labelledby={reasonId} value={form.reason} onChange={(_event, value) => form.setReason(value)}>
+            {REASON_CHOICES.map(({ value, label }) => (
+              <FormControlLabel key={value} value={value} label={label} control={<Radio />} sx={{ minHeight: TOUCH_TARGET }} />
             ))}
           </RadioGroup>
         </FormControl>
@@ -51,8 +49,8 @@ const OpenSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {
           slotProps={{ htmlInput: { maxLength: LIMITS.reportDetails } }}
         />
       </DialogContent>
-      {problem && <Box sx={{ px: 3 }}><FormHelperText error role="alert">{problem}</FormHelperText></Box>}
-      <DialogActions sx={{ px: 3, pb: 2, flexWrap: 'wrap' }}>
+      {problem && <Box sx={{ px: 3, pt: 1 }}><FormHelperText error role="alert">{problem}</FormHelperText></Box>}
+      <DialogActions sx={{ px: 3, py: 2, flexWrap: 'wrap' }}>
         <Button onClick={onClose}>{common('cancel')}</Button>
         <Button variant="contained" loading={form.busy} onClick={form.submit}>{safetyWords('submit')}</Button>
       </DialogActions>

@@ -24,7 +24,7 @@ export const privacyWords = defineWords({
 
   device: 'Cookies and your device',
   deviceCookie: 'The website sets one cookie, when you sign in, to keep you signed in. There are no others.',
-  deviceStore: 'Your device keeps your recent searches, unsent work and a copy of what you last viewed, so that it works offline. Signing out wipes them. After you close your account, each device is wiped when it is next online.',
+  deviceStore: 'Your device keeps your recent searches, unsent work and a copy of what you last viewed, so that it works offline. Signing out wipes them. A device that is signed out from elsewhere, or by going unused, keeps only the unsent work, until someone else signs in there. After you close your account, each device is wiped when it is next online.',
 
   kept: 'How long we keep it',
   keptAccount: 'Your account and what is in it: until you delete it or close the account.',

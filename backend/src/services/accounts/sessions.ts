@@ -36,6 +36,9 @@ export const callerOf = async ({ userId, sessionId }: Omit<Claims, 'generation'>
   return { user, session }
 }
 
+/** For a device that has lost its session and may still hold unsent work. It is no secret: others see "Former user". */
+export const hasClosed = async (userId: string): Promise<boolean> => await User.exists({ _id: userId, status: 'closed' }) !== null
+
 export const identify = async (kind: TokenKind, token: string): Promise<Caller> => callerOf(await readToken(kind, token))
 
 /** Signs a device out, and takes its push token with it. */

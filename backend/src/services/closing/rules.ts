@@ -110,7 +110,7 @@ export const RULES: ClosingRule[] = [
     erase: ({ _id }) => Block.deleteMany({ $or: [{ blockerId: _id }, { blockedId: _id }] }),
     counts: { blocks: (blockerId) => Block.countDocuments({ blockerId }) },
     exports: {
-      blocks: ({ user }) => listOf(blockSchema, inBatches(Block.find({ blockerId: user._id }).sort(OLDEST_FIRST).lean()), blockViews),
+      blocks: ({ user }) => listOf(blockSchema, inBatches(Block.find({ blockerId: user._id }).sort(OLDEST_FIRST).lean()), (rows) => blockViews(user._id, rows)),
     },
   },
   {

@@ -6,6 +6,7 @@ import { olderThan, toPage } from '@/database/paging'
 import { badInput, notFound } from '@/errors'
 import { safetyWords } from '@/lang/safety'
 import { Block, type StoredBlock } from '@/models/Block'
+import { Conversation } from '@/models/Conversation'
 import { User, type StoredUser } from '@/models/User'
 import { NAMED } from '@/services/accounts/userViews'
 import { holdOpen, writeAs } from '@/services/accounts/writeAs'
@@ -47,11 +48,24 @@ export const unblockUser = async (user: StoredUser, blockedId: string): Promise<
   await writeAs(user._id, () => Block.deleteOne({ blockerId: user._id, blockedId }))
 }
 
-/** Blocks with their names. One whose subject has just left is as good as deleted. */
-export const blockViews = async (blocks: StoredBlock[]): Promise<BlockView[]> => {
-  const people = await User.find({ _id: { $in: blocks.map(({ blockedId }) => blockedId) }, status: { $ne: 'closed' } }, NAMED).lean()
-  const names = new Map(people.map((person) => [String(person._id), person.displayName ?? safetyWords('unnamed')]))
-  return blocks.flatMap(({ blockerId, blockedId, createdAt }) => {
+/** Which of these people share a conversation with a user. */
+const metAmong = async (userId: Types.ObjectId, others: Types.ObjectId[]): Promise<Set<string>> => {
+  const met = await Promise.all([
+    Conversation.distinct('landlordId', { renterId: userId, landlordId: { $in: others } }),
+    Conversation.distinct('renterId', { landlordId: userId, renterId: { $in: others } }),
+  ])
+  return new Set(met.flat().map(String))
+}
+
+/**
+ * A user's blocks, less any whose subject has just left. Only someone they have a conversation with is named:
+ * any id can be blocked, and a landlord's name may hold the address that their listing masks.
+ */
+export const blockViews = async (blockerId: Types.ObjectId, blocks: StoredBlock[]): Promise<BlockView[]> => {
+  const ids = blocks.map(({ blockedId }) => blockedId)
+  const [people, met] = await Promise.all([User.find({ _id: { $in: ids }, status: { $ne: 'closed' } }, NAMED).lean(), metAmong(blockerId, ids)])
+  const names = new Map(people.map(({ _id, displayName }) => [String(_id), met.has(String(_id)) ? displayName ?? safetyWords('unnamed') : safetyWords('unmet')]))
+  return blocks.flatMap(({ blockedId, createdAt }) => {
     const displayName = names.get(String(blockedId))
     return displayName ? [{ blockerId: String(blockerId), blockedId: String(blockedId), displayName, createdAt }] : []
   })
@@ -60,5 +74,5 @@ export const blockViews = async (blocks: StoredBlock[]): Promise<BlockView[]> =>
 export const listBlocks = async (user: StoredUser, { cursor, limit }: PageQuery): Promise<Page<BlockView>> => {
   const rows = await Block.find({ blockerId: user._id, ...olderThan('createdAt', cursor) }).sort({ createdAt: -1, _id: -1 }).limit(limit + 1).lean()
   const { items, nextCursor } = toPage(rows, 'createdAt', limit)
-  return { items: await blockViews(items), nextCursor }
+  return { items: await blockViews(user._id, items), nextCursor }
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
-import type { ReportReason, ReportTarget } from '@latchkey/contract/choices'
+import { REPORT_REASONS, type ReportReason, type ReportTarget } from '@latchkey/contract/choices'
+import { reportReasonLabel } from '@latchkey/contract/lang/reportLabels'
 import { LIMITS } from '@latchkey/contract/limits'
 import { api } from '../api/api'
 import { messageOf } from '../api/ApiError'
@@ -16,6 +17,8 @@ interface Draft { targetId: string, reason: ReportReason | null, details: string
 
 export const REPORTS_KEY = ['reports']
 
+export const REASON_CHOICES = REPORT_REASONS.map((value) => ({ value, label: reportReasonLabel(value) }))
+
 const BLANK: Draft = { targetId: '', reason: null, details: '' }
 
 /** The last report that was begun, so that dismissing the sheet loses nothing. */
@@ -30,7 +33,7 @@ export interface ReportForm extends Omit<Draft, 'targetId'> {
   error?: string
   busy: boolean
   sent: boolean
-  setReason: (reason: ReportReason) => void
+  setReason: (value: string) => void
   setDetails: (details: string) => void
   submit: () => void
 }
@@ -56,7 +59,7 @@ export const useReportForm = ({ targetType, targetId }: Target): ReportForm => {
     error: sending.error ? messageOf(sending.error) : undefined,
     busy: sending.isPending,
     sent: sending.isSuccess,
-    setReason: (chosen) => edit({ reason: chosen }),
+    setReason: (value) => edit({ reason: REPORT_REASONS.find((each) => each === value) ?? null }),
     setDetails: (typed) => edit({ details: typed }),
     submit: () => reason ? sending.mutate(reason) : setTried(true),
   }

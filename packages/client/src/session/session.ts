@@ -18,6 +18,9 @@ export const currentUser = (): User | null => useSession.getState().user
 
 export const currentUserId = (): string | null => currentUser()?.id ?? null
 
+/** Who is signed in, or was until their session ended by itself. */
+export const lastUserId = (): string | null => useLastUser.getState().id
+
 /** Calls back whenever someone signs in or out. */
 export const onAccountChange = (listener: (userId: string | null, previousId: string | null) => void): (() => void) =>
   useSession.subscribe(({ user }, previous) => {
@@ -28,7 +31,7 @@ export const onAccountChange = (listener: (userId: string | null, previousId: st
 
 /** Records the user as the server last gave them. */
 export const setUser = (user: User): void => {
-  if ((useLastUser.getState().id ?? user.id) !== user.id) {
+  if ((lastUserId() ?? user.id) !== user.id) {
     wipeDevice()
   }
   useLastUser.setState({ id: user.id })

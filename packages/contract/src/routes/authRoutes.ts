@@ -1,4 +1,5 @@
 import * as z from 'zod'
+import { idSchema } from '../schemas/common'
 import { codeSchema, emailSchema, signedInSchema, userSchema } from '../schemas/users'
 import type { RouteTable } from './spec'
 
@@ -11,6 +12,11 @@ export const authRoutes = {
     reply: signedInSchema,
   },
   'POST /auth/refresh': { summary: 'Swaps a refresh token for new tokens', access: 'public', body: z.object({ refreshToken: z.string().max(1_000) }), reply: signedInSchema },
-  'GET /auth/session': { summary: 'Who is signed in, if anyone', access: 'public', reply: z.object({ user: userSchema.nullable() }) },
+  'GET /auth/session': {
+    summary: 'Who is signed in. If nobody is, whether the account that this device last used has closed',
+    access: 'public',
+    query: z.object({ lastUserId: idSchema.optional() }),
+    reply: z.object({ user: userSchema.nullable(), closed: z.literal(true).optional() }),
+  },
   'POST /auth/sign-out': { summary: 'Ends this session', access: 'account' },
 } as const satisfies RouteTable
