@@ -8,6 +8,7 @@ import { signInToApp, signInToSite, untilKeptOffline } from './support/signIn'
 const QUESTIONS = [
   { text: 'What do you do for a living?', kind: 'text', options: [], required: true },
   { text: 'Does anyone in your household smoke?', kind: 'yesno', options: [], required: false },
+  { text: 'Do you have a guarantor?', kind: 'choice', options: ['I do', 'I do not'], required: true },
   { text: 'How long would you like to stay?', kind: 'choice', options: ['Six months', 'A year', 'Two years or more'], required: false },
 ]
 const LANDLORD = 'Margaret Featherstonehaugh-Cholmondeley Lettings'
@@ -63,7 +64,10 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
   test(`Acceptance check 6: a required question left blank stops the enquiry and is flagged, ${where}`, async ({ device, server }) => {
     const { page, landlord, reply } = await atEnquiry({ device, server }, { fields: { questions: QUESTIONS } })
     const job = page.getByRole('textbox', { name: 'What do you do for a living? (required)' })
-    await page.getByRole('radio', { name: 'A year' }).click()
+    // A second press takes back an optional answer, and leaves a required one alone.
+    await page.getByRole('radio', { name: 'I do not' }).dblclick()
+    await page.getByRole('radio', { name: 'Yes' }).first().dblclick()
+    await page.getByRole('radio', { name: 'A year' }).press('Space')
     await page.getByLabel('Move-in date').fill('2099-04-01')
     await page.getByRole('textbox', { name: 'People moving in' }).fill('2')
     await page.getByRole('radio', { name: 'No', exact: true }).last().click()
@@ -78,7 +82,7 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
     await expect(job).toHaveValue('Nurse')
     await button(page, 'Send enquiry').click()
     await expect(page.getByText('47 Alder Road, Leeds, LS6 2QT')).toBeVisible()
-    await expect(bubble(page, 'Is it still available')).toContainText(/1 Apr 2099.*2 people.*Nurse.*A year/)
+    await expect(bubble(page, 'Is it still available')).toContainText(/1 Apr 2099.*2 people.*NurseDo you have a guarantor\?I do not.*A year/)
     await reply('Yes, it is. Would Saturday at 11 suit you?')
     await expect(bubble(page, 'Would Saturday')).toBeInViewport()
     await expect.poll(async () => (await landlord.get('/conversations')).body.items[0].otherParty.displayName).toBe('Sam Patel')
@@ -128,6 +132,37 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
     expect(await received()).toEqual(['While you were away', 'Written in a tunnel', 'And another'])
   })
 
+  test(`two tabs that write offline lose neither message, and sign out together, ${where}`, async ({ device, server }) => {
+    const { page, received } = await inConversation({ device, server })
+    const other = await page.context().newPage()
+    await other.goto(page.url())
+    await expect(bubble(other, 'Is it still available')).toBeVisible()
+    await page.context().setOffline(true)
+    await write(other, 'From the second tab')
+    await expect(bubble(page, 'From the second tab')).toContainText('Sending')
+    await other.close()
+    await write(page, 'From the first tab')
+    await page.context().setOffline(false)
+    await expect.poll(received).toEqual(['From the second tab', 'From the first tab'])
+
+    const account = await page.context().newPage()
+    await account.goto(`${root}/account`)
+    await button(account, 'Sign out').first().click()
+    await expect(page.getByText('Alder Road')).toHaveCount(0)
+  })
+
+  test(`where no socket gets through, a reply still arrives by itself, ${where}`, async ({ device, server }) => {
+    const { page, reply } = await inConversation({ device, server }, { socket: false })
+    await page.clock.install()
+    await page.reload()
+    await expect(bubble(page, 'Is it still available')).toBeVisible()
+    for (const text of ['Come on Saturday', 'At eleven']) {
+      await reply(text)
+      await page.clock.fastForward(10_000)
+      await expect(bubble(page, text)).toBeVisible({ timeout: 25_000 })
+    }
+  })
+
   test(`the inbox counts what is unread, a long thread pages back, and a closed account ends it, ${where}`, async ({ device, server }) => {
     const { page, landlord, reply } = await inConversation({ device, server })
     await page.goto(`${root}/messages`)
@@ -139,6 +174,7 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
     await expect(item).toHaveAccessibleName(/Reply 45.*45 unread messages/)
     const tab = page.getByLabel(/Messages.*unread/)
     await expect(tab).toHaveAccessibleName(/45/)
+    await inspect(page, `${name}-inbox-unread`)
 
     await item.click()
     await expect(bubble(page, 'Reply 45.')).toBeInViewport()
@@ -212,11 +248,11 @@ test('a landlord reads the answers, replies by keyboard and narrows the inbox to
   await site.goto('/messages')
   await expect(site.getByText('Your enquiries will appear here.')).toBeVisible()
   await renter.post('/conversations', { listingId: flat.id, body: 'About the flat', clientId: 'a' }).expect(200)
-  const answers = [{ questionId: terrace.questions[0].id, value: '<b>Nurse</b>' }, { questionId: terrace.questions[1].id, value: 'no' }]
+  const answers = [{ questionId: terrace.questions[0].id, value: '<b>Nurse</b>' }, { questionId: terrace.questions[1].id, value: 'no' }, { questionId: terrace.questions[2].id, value: 'I do' }]
   const { id } = (await renter.post('/conversations', { listingId: terrace.id, body: 'About the terrace', clientId: 'b', answers, pets: true }).expect(200)).body
 
   await site.getByRole('link', { name: /About the terrace/ }).click()
-  await expect(site.getByRole('definition')).toHaveText(['Yes', '<b>Nurse</b>', 'No'])
+  await expect(site.getByRole('definition')).toHaveText(['Yes', '<b>Nurse</b>', 'No', 'I do'])
   await input(site).fill('Come on Saturday')
   await site.keyboard.press('Enter')
   await expect.poll(async () => (await renter.get(`/conversations/${id}`)).body.lastMessage.body).toBe('Come on Saturday')

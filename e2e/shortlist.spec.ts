@@ -54,6 +54,26 @@ test('on the website a guest\'s heart opens sign-in over the results, and is the
   await expect(site.getByRole('article')).toHaveCount(1)
 })
 
+test('a heart stays filled when results that were read before the tap arrive after it', async ({ site, server }) => {
+  await site.goto('/search?q=Leeds&radius=5')
+  await hearts(site, 'Save to shortlist').first().click()
+  // Signing in fetches the results again, just as it saves the home.
+  let read
+  const wasRead = new Promise((resolve) => read = resolve)
+  const saved = site.waitForEvent('requestfinished', (request) => request.method() === 'PUT')
+  await site.route('**/api/shortlist/*', (route) => wasRead.then(() => route.continue()))
+  await site.route((url) => url.pathname === '/api/listings' && url.searchParams.get('limit') !== '0', async (route) => {
+    const json = await (await route.fetch()).json()
+    read()
+    await saved
+    await route.fulfill({ json: { ...json, count: 4_321 } })
+  })
+  await completeSignIn(site, server)
+  await expect(site.getByRole('heading', { name: /4,321 homes/ })).toBeVisible()
+  await expect.poll(() => site.evaluate(() => localStorage.getItem('latchkey.web.kept.hearts'))).toContain('"taps":[]')
+  await expect(hearts(site, 'Remove from shortlist')).toHaveCount(1)
+})
+
 for (const [name, root, signIn] of [['app', '/app', signInToApp], ['site', '', signInToSite]]) {
   test(`${name}: a let home is labelled and can be removed, offline and across a reload`, async ({ device, server }) => {
     const { renter, kept } = await renterWithShortlist(server)

@@ -6,12 +6,14 @@ import { Providers } from '@/components/Providers'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { appPlatform } from '@/platform/appPlatform'
 import { watchAppState } from '@/platform/appState'
+import { watchBrowserPage } from '@/platform/browserPage'
 import { watchConnection } from '@/platform/connection'
 
 const start = async (): Promise<void> => {
   watchConnection()
   await startClient(appPlatform)
   watchAppState()
+  watchBrowserPage()
   startHearts()
 }
 

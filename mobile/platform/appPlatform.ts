@@ -4,8 +4,8 @@ import type { Platform } from '@latchkey/client/platform'
 import { deleteSecret, readSecret, writeSecret } from './secrets'
 import { HTTP_OPTIONS, SERVER_ORIGIN } from './server'
 
-const PREFIX = 'latchkey.app.'
-const TOKENS = 'latchkey.tokens'
+export const PREFIX = 'latchkey.app.'
+export const TOKENS = 'latchkey.tokens'
 
 export const appPlatform: Platform = {
   origin: SERVER_ORIGIN,

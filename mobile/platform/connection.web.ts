@@ -1,8 +1,4 @@
-import { flushOfflineCache } from '@latchkey/client/cache/offlineCache'
 import { setOnline } from '@latchkey/client/device/online'
 
 /** The client follows the browser's own events from here on. */
-export const watchConnection = (): void => {
-  setOnline(navigator.onLine)
-  window.addEventListener('pagehide', flushOfflineCache)
-}
+export const watchConnection = (): void => setOnline(navigator.onLine)

@@ -61,6 +61,7 @@ describe('messages', () => {
     const stranger = await server.signIn()
     const path = `/conversations/${id}`
     await Promise.all([stranger.get(path), stranger.get(`${path}/messages`), stranger.post(`${path}/read`), say(stranger, id, 'Hello')].map((call) => call.expect(404)))
+    expect((await stranger.get(path)).body.message).toContain('sign in with the address that it was sent to')
   })
 })
 
@@ -174,4 +175,12 @@ test('a push token belongs to one account, is replaced on its device, and goes a
   await tablet.post('/auth/sign-out').expect(204)
   await phone.post('/auth/sign-out').expect(204)
   expect([await tokensOf(phone), await tokensOf(other)]).toEqual([[], ['new']])
+})
+
+test('of accounts that register one push token at the same instant, one keeps it', async () => {
+  const users = await Promise.all([1, 2, 3, 4].map(() => server.signIn()))
+  for (const token of ['first', 'second', 'third']) {
+    await Promise.all(users.map((user) => user.put('/me/push-token', { token }).expect(204)))
+    expect(await User.countDocuments({ pushTokens: token })).toBe(1)
+  }
 })

@@ -9,6 +9,7 @@ export const messagingWords = defineWords({
   blockedByYou: 'You blocked this user. Unblock them to send a message.',
   ended: 'This conversation has ended, because the other person closed their account.',
   leftLine: 'This conversation has ended because an account was closed.',
+  notYours: 'This account has no such conversation. If you came from an email, sign in with the address that it was sent to.',
   notInConversation: 'This is not a message of this conversation.',
   signedInAlready: 'This socket is already signed in.',
   home: 'the %{kind} in %{area}',

@@ -7,8 +7,15 @@ import { ErrorText } from '@/components/ErrorText'
 import { Glyph } from '@/components/Glyph'
 import { RADIUS, TOUCH_TARGET, useColours } from '@/theme'
 
-/** One of a few answers. Pressing the chosen one takes it back, since a question may be optional. */
-export const ChoiceField = ({ label, choices, value, onChange, error }: EnquiryField & { label: string, choices: Choice[] }): ReactElement => {
+interface ChoiceFieldProps extends EnquiryField {
+  label: string
+  choices: Choice[]
+  /** Pressing the chosen answer then takes it back. */
+  optional?: boolean
+}
+
+/** One of a few answers. */
+export const ChoiceField = ({ label, choices, optional, value, onChange, error }: ChoiceFieldProps): ReactElement => {
   const colours = useColours()
   return (
     <View role="radiogroup" aria-label={label} aria-invalid={Boolean(error)} style={styles.field}>
@@ -18,7 +25,7 @@ export const ChoiceField = ({ label, choices, value, onChange, error }: EnquiryF
           const chosen = choice.value === value
           const borderColor = error ? colours.error : chosen ? colours.primary : colours.outline
           return (
-            <TouchableRipple key={choice.value} role="radio" aria-checked={chosen} borderless onPress={() => onChange(chosen ? '' : choice.value)} style={[styles.choice, { borderColor, backgroundColor: chosen ? colours.primaryContainer : colours.surface }]}>
+            <TouchableRipple key={choice.value} role="radio" aria-checked={chosen} borderless onPress={() => onChange(chosen && optional ? '' : choice.value)} style={[styles.choice, { borderColor, backgroundColor: chosen ? colours.primaryContainer : colours.surface }]}>
               <View style={styles.content}>
                 <Glyph name={chosen ? 'radiobox-marked' : 'radiobox-blank'} colour={borderColor} />
                 <Text variant="bodyLarge" style={styles.label}>{choice.label}</Text>

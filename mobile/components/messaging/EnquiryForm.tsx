@@ -57,11 +57,11 @@ export const EnquiryForm = ({ listing }: { listing: Listing }): ReactElement => 
           {listing.questions.length > 0 && <Heading>{words('questions')}</Heading>}
           {listing.questions.map((question) => place(answerField(question.id), (given) => question.kind === 'text'
             ? <TextAnswer label={questionLabel(question)} multiline numberOfLines={2} {...given} />
-            : <ChoiceField label={questionLabel(question)} choices={choicesFor(question)} {...given} />))}
+            : <ChoiceField label={questionLabel(question)} choices={choicesFor(question)} optional={!question.required} {...given} />))}
           <Heading>{words('aboutYou')}</Heading>
           {place('moveIn', (given) => <DayAnswer label={words('moveIn')} {...given} />)}
           {place('householdSize', (given) => <TextAnswer label={words('household')} inputMode="numeric" {...given} />)}
-          <ChoiceField label={words('pets')} choices={PET_CHOICES} {...field('pets')} />
+          <ChoiceField label={words('pets')} choices={PET_CHOICES} optional {...field('pets')} />
         </View>
       </ScrollView>
       <FootBar>

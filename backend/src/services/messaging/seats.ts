@@ -1,6 +1,7 @@
 import type { Types } from 'mongoose'
 import type { Side } from '@latchkey/contract/schemas/messaging'
 import { notFound } from '@/errors'
+import { messagingWords } from '@/lang/messaging'
 import { Conversation, FIELDS_OF, type StoredConversation } from '@/models/Conversation'
 
 /** A conversation, from where one of its two people sits. */
@@ -22,11 +23,11 @@ export const seatAt = (conversation: StoredConversation, side: Side): Seat => {
 export const seatOf = (conversation: StoredConversation, userId: Types.ObjectId): Seat =>
   seatAt(conversation, conversation.renterId.equals(userId) ? 'renter' : 'landlord')
 
-/** A user's seat in a conversation. Other people's conversations are a 404. */
+/** A user's seat in a conversation. Other people's are a 404, just like those that do not exist. */
 export const takeSeat = async (conversationId: Types.ObjectId | string, userId: Types.ObjectId): Promise<Seat> => {
   const conversation = await Conversation.findById(conversationId).lean()
   if (!conversation || ![conversation.renterId, conversation.landlordId].some((id) => id.equals(userId))) {
-    throw notFound()
+    throw notFound(messagingWords('notYours'))
   }
   return seatOf(conversation, userId)
 }

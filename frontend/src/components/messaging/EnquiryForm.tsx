@@ -20,10 +20,10 @@ import type { Listing } from '@latchkey/contract/schemas/listingViews'
 import { TOUCH_TARGET } from '@latchkey/web-ui/theme'
 import { HomeLink } from './HomeLink'
 
-type AnswerProps = EnquiryField & { label: string, hint?: string, choices?: Choice[] } & Omit<OutlinedInputProps, 'onChange' | 'error'>
+type AnswerProps = EnquiryField & { label: string, hint?: string, choices?: Choice[], optional?: boolean } & Omit<OutlinedInputProps, 'onChange' | 'error'>
 
 /** Text, or one of some choices. The label is above, where a landlord's long question can wrap. */
-const Answer = ({ label, hint, choices = [], value, onChange, error, ...input }: AnswerProps): ReactElement => {
+const Answer = ({ label, hint, choices = [], optional, value, onChange, error, ...input }: AnswerProps): ReactElement => {
   const id = useId()
   const note = error ?? hint
   const described = { 'aria-labelledby': `${id}label`, 'aria-describedby': note && `${id}note` }
@@ -33,8 +33,8 @@ const Answer = ({ label, hint, choices = [], value, onChange, error, ...input }:
       {choices.length === 0 ? <OutlinedInput id={id} value={value} onChange={({ target }) => onChange(target.value)} aria-describedby={described['aria-describedby']} {...input} /> : (
         <RadioGroup row value={value} aria-invalid={Boolean(error)} onChange={(_event, chosen) => onChange(chosen)} {...described}>
           {choices.map((choice) => (
-            // Pressing the chosen one takes it back, since a question may be optional.
-            <FormControlLabel key={choice.value} {...choice} control={<Radio onClick={() => choice.value === value && onChange('')} />} sx={{ minHeight: TOUCH_TARGET, overflowWrap: 'anywhere' }} />
+            // Pressing the chosen one takes an optional answer back.
+            <FormControlLabel key={choice.value} {...choice} control={<Radio onClick={() => optional && choice.value === value && onChange('')} />} sx={{ minHeight: TOUCH_TARGET, overflowWrap: 'anywhere' }} />
           ))}
         </RadioGroup>
       )}
@@ -56,13 +56,13 @@ export const EnquiryForm = ({ listing }: { listing: Listing }): ReactElement => 
       <Answer label={words('message', { name: listing.owner.displayName })} multiline minRows={3} {...field('body')} />
       <Answer label={words('name')} hint={words('nameHint')} autoComplete="name" {...field('displayName')} />
       {listing.questions.length > 0 && <Typography variant="h2">{words('questions')}</Typography>}
-      {listing.questions.map((question) => <Answer key={question.id} label={questionLabel(question)} choices={choicesFor(question)} multiline {...field(answerField(question.id))} />)}
+      {listing.questions.map((question) => <Answer key={question.id} label={questionLabel(question)} choices={choicesFor(question)} optional={!question.required} multiline {...field(answerField(question.id))} />)}
       <Typography variant="h2">{words('aboutYou')}</Typography>
       <Box sx={{ display: 'flex', flexDirection: { xs: 'column', sm: 'row' }, gap: 2.5 }}>
         <Answer label={words('moveIn')} type="date" inputProps={{ min: ukToday() }} {...field('moveIn')} />
         <Answer label={words('household')} inputProps={{ inputMode: 'numeric' }} {...field('householdSize')} />
       </Box>
-      <Answer label={words('pets')} choices={PET_CHOICES} {...field('pets')} />
+      <Answer label={words('pets')} choices={PET_CHOICES} optional {...field('pets')} />
       {failure && <Alert severity="error">{failure}</Alert>}
       <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 2 }}>
         <Button type="submit" variant="contained" size="large" loading={sending} sx={{ width: { xs: '100%', sm: 'auto' } }}>{words('send')}</Button>

@@ -20,6 +20,10 @@ export const catchUp = (): void => Object.values(KEYS).forEach((key) => {
   void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter))
 })
 
+/** Stands in for the socket. A screen that has failed to load waits for its own "Try again". */
+export const poll = (): void => Object.values(KEYS).forEach((key) =>
+  void queryClient.invalidateQueries({ queryKey: [key], predicate: ({ state }) => state.data !== undefined }, { cancelRefetch: false }))
+
 export const noteMessage = (message: Message): void => {
   const queryKey = [KEYS.thread, message.conversationId]
   const { data, dataUpdatedAt } = queryClient.getQueryState<Thread>(queryKey) ?? {}

@@ -13,9 +13,11 @@ import { platform } from '../platform'
 import { checkSession } from '../session/checkSession'
 import { currentUser, useUser } from '../session/session'
 import { accessToken } from '../session/tokens'
-import { catchUp, KEYS, noteMessage, noteUnread, refresh } from './cache'
+import { catchUp, KEYS, noteMessage, noteUnread, poll, refresh } from './cache'
 import { connect, type Connection, type SocketLike } from './connection'
 import { createSendQueue, type Queued } from './sendQueue'
+
+const POLL_EVERY_MS = 10_000
 
 let connection: Connection | undefined
 
@@ -86,7 +88,12 @@ const goLive = (userId: string, open: () => SocketLike, onIncoming: LiveOptions[
       sendQueue.flush()
     }
   }
-  const stops = [line.stop, onConnectionChange(wakeIf), focusManager.subscribe(wakeIf)]
+  const polling = setInterval(() => {
+    if (!line.isReady() && isOnline() && focusManager.isFocused()) {
+      poll()
+    }
+  }, POLL_EVERY_MS)
+  const stops = [line.stop, () => clearInterval(polling), onConnectionChange(wakeIf), focusManager.subscribe(wakeIf)]
   sendQueue.flush()
   return () => stops.forEach((stop) => stop())
 }

@@ -17,7 +17,8 @@ export const useComposer = (conversationId: string): Composer => {
   const name = `message:${conversationId}`
   const text = useDraft(name).text ?? ''
   const body = text.trim()
-  const over = body.length - LIMITS.message
+  // As the server counts, where an emoji is one character and not two.
+  const over = [...body].length - LIMITS.message
   const canSend = body !== '' && over <= 0
   return {
     text,

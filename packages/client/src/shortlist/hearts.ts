@@ -32,7 +32,10 @@ const withHeart = (data: unknown, id: string, saved: boolean): unknown => {
 }
 
 const settle = async ({ card, saved }: Tap): Promise<void> => {
-  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
+  const cache = queryClient.getQueryCache()
+  // An answer that is on its way may have been read before the tap, and would undo it.
+  await Promise.allSettled(cache.findAll({ fetchStatus: 'fetching' }).map((query) => query.promise))
+  for (const { queryKey, state } of cache.getAll()) {
     const data = withHeart(state.data, card.id, saved)
     if (data !== state.data) {
       queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt })
