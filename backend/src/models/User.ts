@@ -30,11 +30,14 @@ const schema = new Schema<StoredUser>({
   status: { type: String, enum: USER_STATUSES, default: 'active', index: true },
   suspensionReason: String,
   moderator: { type: Boolean, default: false },
-  pushTokens: { type: [String], index: true },
+  pushTokens: [String],
   pushMessages: { type: Boolean, default: true },
   emailMessages: { type: Boolean, default: true },
   demo: { type: Boolean, default: false },
   writes: { type: Number, default: 0 },
 }, PLAIN)
+
+// A token names one device. Of two accounts that claim it at once, one transaction starts again and takes it from the other.
+schema.index({ pushTokens: 1 }, { name: 'onePushTokenOwner', unique: true, partialFilterExpression: { pushTokens: { $gt: '' } } })
 
 export const User = model('User', schema, 'users')
