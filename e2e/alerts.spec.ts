@@ -1,13 +1,11 @@
 import { publishHome, picture, sendPhoto } from '../backend/__tests__/support/publishing'
+import { INTERFACES } from './support/accounts'
 import { DESKTOP, expect, PHONE, test } from './support/fixtures'
 import { inspect } from './support/inspect'
-import { completeSignIn, openTab, signInToApp, signInToSite } from './support/signIn'
+import { completeSignIn, openTab, signInToApp } from './support/signIn'
 
 // Each has a rent of its own, so that no other test's home matches its alert.
-const INTERFACES = [
-  { name: 'app', where: 'in the app', base: '/app', rent: 1_711, signIn: signInToApp },
-  { name: 'site', where: 'on the website', base: '', rent: 1_713, signIn: signInToSite },
-]
+const RENTS = { app: 1_711, site: 1_713 }
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 
@@ -16,11 +14,11 @@ const saveAlert = async (page, base, query) => {
   await button(page, 'Save as alert').click()
 }
 
-for (const { name, where, base, rent, signIn } of INTERFACES) {
-  const open = (device) => name === 'app' ? device(PHONE, { hasTouch: true }) : device(DESKTOP)
+for (const { name, where, root: base, open } of INTERFACES) {
+  const rent = RENTS[name]
 
   test(`Acceptance check 8: a guest saves an instant alert ${where}, and is emailed a matching home`, async ({ device, server }) => {
-    const page = await open(device)
+    const page = await (name === 'app' ? device(PHONE, { hasTouch: true }) : device(DESKTOP))
     await saveAlert(page, base, `q=Harrogate&radius=5&minRent=${rent}&maxRent=${rent}`)
     const email = await completeSignIn(page, server)
     await expect(page.getByRole('heading', { name: 'Alert saved' })).toBeVisible()
@@ -54,9 +52,7 @@ for (const { name, where, base, rent, signIn } of INTERFACES) {
   })
 
   test(`an alert is renamed, edited, turned off, run and deleted ${where}`, async ({ device, server }) => {
-    const page = await open(device)
-    await signIn(page, server)
-    await page.goto(`${base}/alerts`)
+    const page = await open(device, server, undefined, '/alerts')
     await expect(page.getByText('No alerts yet')).toBeVisible()
     await saveAlert(page, base, 'q=Leeds&radius=3&maxRent=1200&pets=true')
     await page.getByRole('radio', { name: 'Weekly: Mondays, 08:00 UK time' }).click()
@@ -97,6 +93,33 @@ for (const { name, where, base, rent, signIn } of INTERFACES) {
     await page.goBack()
     await button(page, `Delete ${renamed}`).click()
     await button(page, 'Delete').click()
+    await expect(page.getByText('No alerts yet')).toBeVisible()
+  })
+
+  test(`a double click saves one alert ${where}, and one deleted on another device leaves the list`, async ({ device, server }) => {
+    const renter = await server.signIn()
+    const page = await open(device, server, renter.email, '/search?q=York&radius=5')
+    await expect(button(page, 'Save as alert')).toBeVisible()
+    await button(page, 'Save as alert').evaluate((control) => [control.click(), control.click()])
+    await button(page, 'Done').click()
+    await page.goto(page.url().replace(/search.*/, 'alerts'))
+    await expect(page.getByText('1 of 10 alerts')).toBeVisible()
+
+    // 21 pixels below its middle is off the switch as drawn, and still within a thumb's reach.
+    const { x, y, width, height } = await page.getByRole('switch').boundingBox()
+    await page.mouse.click(x + width / 2, y + height / 2 + 21)
+    await expect(page.getByText('Off. No emails are sent.')).toBeVisible()
+    await page.getByRole('switch').click()
+    await expect(page.getByRole('switch')).toBeChecked()
+
+    await page.getByRole(name === 'app' ? 'button' : 'link', { name: /^York/ }).press('Enter')
+    await expect(page).toHaveURL(/\/search\?.*q=York/)
+    await page.goBack()
+    await button(page, 'Rename York').click()
+    await renter.delete(`/alerts/${(await renter.get('/alerts')).body.items[0].id}`).expect(204)
+    await page.getByRole('textbox', { name: 'Name' }).fill('Too late')
+    await page.keyboard.press('Enter')
+    await expect(page.getByText('That alert no longer exists.')).toBeVisible()
     await expect(page.getByText('No alerts yet')).toBeVisible()
   })
 }

@@ -101,6 +101,11 @@ test('a reported conversation is read without its address, and its landlord is s
   await expect(site.getByRole('gridcell', { name: 'Explained by email.' })).toBeVisible()
   await site.getByRole('link', { name: 'Marked' }).click()
   await expect(site.getByText('may be gathering addresses')).toBeVisible()
+
+  await site.evaluate(() => document.documentElement.style.fontSize = '200%')
+  await site.getByRole('link', { name: 'Audit log' }).click()
+  await expect(site.getByRole('columnheader', { name: 'Concerns' })).toHaveCSS('width', '300px')
+  await inspect(site, 'admin-audit-large')
 })
 
 test('a long list is paged, and anyone else is turned away', async ({ site, device, server }) => {

@@ -23,18 +23,18 @@ interface DeedButtonProps {
 }
 
 /** Asks for the reason, then takes the action. What was typed outlasts a failure, and the dialog being closed. */
-export const DeedButton = ({ deed, whom = '', danger, emailed, settlesReport, send }: DeedButtonProps): ReactElement => {
+export const DeedButton = ({ deed, whom, danger, emailed, settlesReport, send }: DeedButtonProps): ReactElement => {
   const [asking, setAsking] = useState(false)
   const [reason, setReason] = useState('')
   const { mutate, isPending, error } = useDeed(deed, send)
   const fault = error ? toApiError(error).fields.reason : undefined
-  const label = `${deedLabel(deed)} ${whom}`.trim()
   const confirm = (): void => mutate(reason, { onSuccess: () => setAsking(false) })
   return (
     <>
-      <Button variant={danger ? 'contained' : 'outlined'} color={danger ? 'error' : 'primary'} onClick={() => setAsking(true)}>{label}</Button>
+      <Button variant={danger ? 'contained' : 'outlined'} color={danger ? 'error' : 'primary'} sx={{ overflowWrap: 'anywhere' }} onClick={() => setAsking(true)}>{deedLabel(deed)} {whom}</Button>
       {asking && (
-        <ConfirmDialog title={label} confirmLabel={deedLabel(deed)} danger={danger} busy={isPending} error={!fault && error} onConfirm={confirm} onCancel={() => setAsking(false)}>
+        <ConfirmDialog title={deedLabel(deed)} confirmLabel={deedLabel(deed)} danger={danger} busy={isPending} error={!fault && error} onConfirm={confirm} onCancel={() => setAsking(false)}>
+          {whom && <Typography sx={{ mb: 1, fontWeight: 700, overflowWrap: 'anywhere' }}>{whom}</Typography>}
           <Typography sx={{ mb: 2.5 }}>{deedEffect(deed)} {settlesReport && words('alsoSettles')}</Typography>
           <TextField
             label={words('reason')}

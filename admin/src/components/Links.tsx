@@ -9,7 +9,7 @@ import { Pill } from './Pill'
 
 /** Its padding makes it a thumb-sized target without spreading the lines apart. */
 export const PageLink = ({ to, children }: { to: string, children: string }): ReactElement => (
-  <Link component={RouterLink} to={to} sx={{ display: 'inline-block', py: 1.5, my: -1.5, mr: 1 }}>{children}</Link>
+  <Link component={RouterLink} to={to} sx={{ py: 1.75, my: -1.75, mr: 1 }}>{children}</Link>
 )
 
 /** Someone's name, leading to their page. With no party, they have left and nothing of them remains. */

@@ -2,7 +2,7 @@ import InboxOutlined from '@mui/icons-material/InboxOutlined'
 import Typography from '@mui/material/Typography'
 import { DataGrid, type GridColDef, type GridValidRowModel } from '@mui/x-data-grid'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { messageOf } from '@latchkey/client/api/ApiError'
 import { platform } from '@latchkey/client/platform'
 import { LIMITS } from '@latchkey/contract/limits'
@@ -23,9 +23,18 @@ interface TableProps<Item extends GridValidRowModel> {
 
 const { pageSize } = LIMITS
 
+const USUAL_TEXT_PX = 16
+
+/** The grid takes widths only in pixels, so they are widened in step with the reader's text size. */
+const widened = <Item extends GridValidRowModel>(columns: GridColDef<Item>[]): GridColDef<Item>[] => {
+  const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_TEXT_PX
+  return columns.map((column) => ({ ...column, minWidth: (column.minWidth ?? column.width ?? 0) * scale }))
+}
+
 /** A list of the API, a page at a time and in the server's order. */
 export const Table = <Item extends GridValidRowModel>({ label, list, columns, empty, emptyHint, idOf }: TableProps<Item>): ReactElement => {
   const [wanted, setWanted] = useState(0)
+  const sized = useMemo(() => widened(columns), [columns])
   const turnTo = async (page: number, loaded: number): Promise<void> => {
     const error = page * pageSize >= loaded && (await list.fetchNextPage()).error
     if (error) {
@@ -46,7 +55,7 @@ export const Table = <Item extends GridValidRowModel>({ label, list, columns, em
           <DataGrid
             aria-label={label}
             rows={rows}
-            columns={columns}
+            columns={sized}
             getRowId={idOf}
             getRowHeight={() => 'auto'}
             autoHeight

@@ -2,6 +2,7 @@ import { defineWords } from '@latchkey/contract/lang/defineWords'
 
 export const alertWords = defineWords({
   tooMany: 'You can have up to %{limit} alerts. Delete one to make room.',
+  noAlert: 'That alert no longer exists.',
   subject: { one: '1 new home for %{name}', other: '%{count} new homes for %{name}' },
   more: { one: '1 more new home matches.', other: '%{count} more new homes match.' },
   seeAll: 'See all',

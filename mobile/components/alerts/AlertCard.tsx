@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Switch, Text, TouchableRipple } from 'react-native-paper'
+import { Text, TouchableRipple } from 'react-native-paper'
 import { useAlertSwitch } from '@latchkey/client/alerts/useAlerts'
 import { ALERT_ACTIONS, alertWords, describeSchedule, type AlertAction } from '@latchkey/client/alerts/words'
 import { describeSearch } from '@latchkey/contract/lang/describeSearch'
 import { searchParamsOf } from '@latchkey/contract/rules/searchPath'
 import type { Alert } from '@latchkey/contract/schemas/alerts'
 import { Button } from '@/components/Button'
+import { Switch } from '@/components/Switch'
 import { GUTTER, RADIUS, useColours } from '@/theme'
 import { ACTION_SHEETS } from './actionSheets'
 
@@ -21,14 +22,14 @@ export const AlertCard = ({ alert }: { alert: Alert }): ReactElement => {
   return (
     <View style={[styles.card, { backgroundColor: colours.surface, borderColor: colours.outlineVariant }]}>
       <View style={styles.top}>
-        <TouchableRipple role="link" style={styles.fill} onPress={() => navigation.navigate('Results', searchParamsOf(alert))}>
+        <TouchableRipple role="button" style={styles.fill} onPress={() => navigation.navigate('Results', searchParamsOf(alert))}>
           <View style={styles.words}>
             <Text style={styles.name}>{name}</Text>
             <Text variant="bodyLarge" style={styles.criteria}>{describeSearch(alert)}</Text>
             <Text variant="bodyMedium" style={{ color: colours.onSurfaceVariant }}>{describeSchedule({ ...alert, active })}</Text>
           </View>
         </TouchableRipple>
-        <View style={styles.toggle}><Switch accessibilityLabel={alertWords('toggle', { name })} hitSlop={12} value={active} onValueChange={setActive} /></View>
+        <View style={styles.toggle}><Switch label={alertWords('toggle', { name })} on={active} onChange={setActive} /></View>
       </View>
       <View style={[styles.actions, { borderColor: colours.outlineVariant }]}>
         {ALERT_ACTIONS.map((each) => (
@@ -47,6 +48,6 @@ const styles = StyleSheet.create({
   words: { gap: 4, padding: GUTTER },
   name: { fontSize: 17, fontWeight: '700' },
   criteria: { letterSpacing: 0 },
-  toggle: { padding: GUTTER, paddingLeft: 0 },
+  toggle: { paddingTop: 4, paddingRight: GUTTER },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingHorizontal: 4, borderTopWidth: 1 },
 })

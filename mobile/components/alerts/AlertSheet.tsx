@@ -14,7 +14,7 @@ import { Sheet } from '@/components/Sheet'
 import { TOUCH_TARGET, useColours } from '@/theme'
 
 export const NameField = ({ form, autoFocus }: { form: AlertForm, autoFocus?: boolean }): ReactElement => (
-  <Field label={alertWords('name')} value={form.name} onChangeText={form.setName} error={form.nameError} maxLength={LIMITS.alertName} autoFocus={autoFocus} />
+  <Field label={alertWords('name')} value={form.name} onChangeText={form.setName} error={form.nameError} maxLength={LIMITS.alertName} autoFocus={autoFocus} returnKeyType="done" onSubmitEditing={() => form.submit()} />
 )
 
 export const FrequencyField = ({ form }: { form: AlertForm }): ReactElement => {
@@ -59,6 +59,6 @@ export const AlertSheet = ({ title, form, children, submitLabel = common('save')
 }
 
 const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: TOUCH_TARGET },
+  choice: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: TOUCH_TARGET, paddingVertical: 6 },
   label: { flexShrink: 1, letterSpacing: 0 },
 })

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Switch, Text, TextInput } from 'react-native-paper'
+import { Text, TextInput } from 'react-native-paper'
 import { BED_CHOICES, BED_FIELDS, RENT_FIELDS, TOGGLES, toggleType } from '@latchkey/client/search/filterDraft'
 import type { FilterForm } from '@latchkey/client/search/useFilterForm'
 import { searchWords } from '@latchkey/client/search/words'
@@ -10,6 +10,7 @@ import { propertyTypeLabel } from '@latchkey/contract/lang/labels'
 import { GUTTER, TOUCH_TARGET, useColours } from '@/theme'
 import { ErrorText } from '../ErrorText'
 import { Field } from '../Field'
+import { Switch } from '../Switch'
 import { Chip, ChipRow } from './Chip'
 
 /** Every filter, for the sheet and for an alert. */
@@ -59,7 +60,7 @@ export const FilterFields = ({ form: { draft, faults, change } }: { form: Filter
         {TOGGLES.map((toggle) => (
           <View key={toggle} style={styles.toggle}>
             <Text aria-hidden variant="bodyLarge" style={styles.fill}>{describeFilter({}, toggle)}</Text>
-            <Switch accessibilityLabel={describeFilter({}, toggle)} value={draft[toggle]} onValueChange={(on) => change({ [toggle]: on })} />
+            <Switch label={describeFilter({}, toggle)} on={draft[toggle]} onChange={(on) => change({ [toggle]: on })} />
           </View>
         ))}
       </View>

@@ -81,7 +81,7 @@ export const createAlert = async (user: StoredUser, input: NewAlert): Promise<Al
 
 export const changeAlert = (user: StoredUser, id: string, changes: AlertChanges): Promise<AlertView> =>
   writeAs(user._id, async () => {
-    const record = await SavedSearch.findOne({ _id: id, userId: user._id }).orFail(() => notFound())
+    const record = await SavedSearch.findOne({ _id: id, userId: user._id }).orFail(() => notFound(alertWords('noAlert')))
     const before = record.toObject()
     await record.set({ ...changes, ...placeAfter(before, changes) ?? { lat: before.lat, lng: before.lng } }).save()
     const after = record.toObject()
@@ -95,5 +95,5 @@ export const changeAlert = (user: StoredUser, id: string, changes: AlertChanges)
 
 export const deleteAlert = (user: StoredUser, id: string): Promise<void> =>
   writeAs(user._id, async () => {
-    await SavedSearch.deleteOne({ _id: id, userId: user._id }).orFail(() => notFound())
+    await SavedSearch.deleteOne({ _id: id, userId: user._id }).orFail(() => notFound(alertWords('noAlert')))
   })

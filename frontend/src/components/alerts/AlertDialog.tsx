@@ -36,7 +36,7 @@ export const FrequencyField = ({ form }: { form: AlertForm }): ReactElement => (
     <Typography component="legend" sx={LABEL}>{alertWords('frequency')}</Typography>
     <RadioGroup value={form.frequency}>
       {FREQUENCIES.map((frequency) => (
-        <FormControlLabel key={frequency} value={frequency} label={describeFrequency(frequency)} sx={{ minHeight: TOUCH_TARGET, mr: 0 }} control={<Radio onChange={() => form.setFrequency(frequency)} />} />
+        <FormControlLabel key={frequency} value={frequency} label={describeFrequency(frequency)} sx={{ minHeight: TOUCH_TARGET, mr: 0, py: 0.5 }} control={<Radio onChange={() => form.setFrequency(frequency)} />} />
       ))}
     </RadioGroup>
   </FormControl>

@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import type { Frequency } from '@latchkey/contract/choices'
 import type { Alert, AlertChanges } from '@latchkey/contract/schemas/alerts'
-import { toApiError } from '../api/ApiError'
-import { changeAlert } from './useAlerts'
+import { messageOf, toApiError } from '../api/ApiError'
+import { platform } from '../platform'
+import { changeAlert, wasDeleted } from './useAlerts'
 
 export interface AlertFormProps { alert: Alert, onClose: () => void }
 
@@ -24,7 +25,16 @@ export interface AlertForm {
 export const useAlertForm = (alert: Alert, onDone: () => void): AlertForm => {
   const [name, setName] = useState(alert.name)
   const [frequency, setFrequency] = useState(alert.frequency)
-  const { mutate, isPending, error } = useMutation({ mutationFn: (changes: AlertChanges) => changeAlert(alert.id, changes), onSuccess: onDone })
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (changes: AlertChanges) => changeAlert(alert.id, changes),
+    onSuccess: onDone,
+    onError: (cause) => {
+      if (wasDeleted(cause)) {
+        platform.notify(messageOf(cause), 'error')
+        onDone()
+      }
+    },
+  })
   const failure = error ? toApiError(error) : undefined
   return {
     name,

@@ -17,10 +17,22 @@ export const updateAlerts = (update: (alerts: Alert[]) => Alert[]): void => {
   void queryClient.invalidateQueries({ queryKey })
 }
 
+const dropAlert = (id: string): void => updateAlerts((alerts) => alerts.filter((alert) => alert.id !== id))
+
+/** Whether a write failed because another device had deleted the alert. */
+export const wasDeleted = (error: unknown): boolean => toApiError(error).status === 404
+
 export const changeAlert = async (id: string, body: AlertChanges): Promise<Alert> => {
-  const changed = await api('PATCH /alerts/:id', { params: { id }, body })
-  updateAlerts((alerts) => alerts.map((alert) => alert.id === id ? changed : alert))
-  return changed
+  try {
+    const changed = await api('PATCH /alerts/:id', { params: { id }, body })
+    updateAlerts((alerts) => alerts.map((alert) => alert.id === id ? changed : alert))
+    return changed
+  } catch (error) {
+    if (wasDeleted(error)) {
+      dropAlert(id)
+    }
+    throw error
+  }
 }
 
 /** An alert's on/off switch. It moves at once, and moves back with a message if the change is not saved. */
@@ -35,10 +47,9 @@ export const useAlertSwitch = ({ id, active }: Alert): [boolean, (active: boolea
 }
 
 export const useDeleteAlert = ({ id }: Alert, onDone: () => void): UseMutationResult<unknown, Error, void> => useMutation({
-  // One that another device has deleted is gone, as was asked.
-  mutationFn: () => api('DELETE /alerts/:id', { params: { id } }).catch((error: unknown) => toApiError(error).status === 404 || Promise.reject(error)),
+  mutationFn: () => api('DELETE /alerts/:id', { params: { id } }).catch((error: unknown) => wasDeleted(error) || Promise.reject(error)),
   onSuccess: () => {
     onDone()
-    updateAlerts((alerts) => alerts.filter((alert) => alert.id !== id))
+    dropAlert(id)
   },
 })

@@ -42,7 +42,13 @@ const save = async (search: Search): Promise<Alert> => {
 export const useSaveAlert = (search: Search): SaveAlert => {
   const [saved, setSaved] = useState<Alert>()
   const on = alertFor(search, useAlerts().data)?.active ?? false
-  const { mutate, isPending } = useMutation({ mutationFn: save, onSuccess: setSaved, onError: (error) => platform.notify(messageOf(error), 'error') })
+  const { mutate, isPending } = useMutation({
+    mutationFn: save,
+    // The second press of a double click waits, and so finds the alert that the first made.
+    scope: { id: 'saveAlert' },
+    onSuccess: setSaved,
+    onError: (error) => platform.notify(messageOf(error), 'error'),
+  })
   return {
     label: alertWords(on ? 'alertOn' : 'saveAsAlert'),
     on,
