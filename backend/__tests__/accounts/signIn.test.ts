@@ -119,6 +119,7 @@ describe('sessions', () => {
 
   test('an access token expires, and a refresh replaces it', async () => {
     const user = await server.signIn()
+    await user.get('/me').expect(200)
     later(16 * 60)
     expect((await user.get('/me').expect(401)).body.code).toBe('token_expired')
     const { body } = await refresh(user.refreshToken).expect(200)

@@ -1,3 +1,4 @@
+import type { AsyncLocalStorage } from 'node:async_hooks'
 import mongoose from 'mongoose'
 import { unavailable } from '@/errors'
 
@@ -12,3 +13,7 @@ export const inTransaction = <Result>(work: () => Promise<Result>): Promise<Resu
   const deadline = performance.now() + RETRY_FOR_MS
   return mongoose.connection.transaction(() => performance.now() < deadline ? work() : Promise.reject(unavailable()))
 }
+
+/** Whether queries made here would join a transaction. Mongoose keeps that in a store which its types leave out. */
+export const isInTransaction = (): boolean =>
+  (mongoose as unknown as { transactionAsyncLocalStorage: AsyncLocalStorage<unknown> }).transactionAsyncLocalStorage.getStore() !== undefined

@@ -100,7 +100,8 @@ const schema = new Schema<StoredListing>({
 schema.index({ ownerId: 1, createdAt: -1, _id: -1 })
 schema.index({ ownerId: 1, status: 1, createdAt: -1, _id: -1 })
 schema.index({ ownerId: 1, clientId: 1 }, { partialFilterExpression: { clientId: { $exists: true } } })
-schema.index({ status: 1, publishedAt: -1 })
+// Building the search index reads live homes in this order, so that each batch has few owners to look up.
+schema.index({ status: 1, ownerId: 1 })
 schema.index({ demo: 1 }, { partialFilterExpression: { demo: true } })
 
 export const Listing = model('Listing', schema, 'listings')

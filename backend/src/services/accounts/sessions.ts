@@ -2,6 +2,7 @@ import { addDays, differenceInMinutes } from 'date-fns'
 import type { Types } from 'mongoose'
 import { RETENTION } from '@latchkey/contract/rules/retention'
 import { settings } from '@/config/settings'
+import { readerById } from '@/database/readerById'
 import { inTransaction } from '@/database/transaction'
 import { notSignedIn } from '@/errors'
 import { Session, type StoredSession } from '@/models/Session'
@@ -21,9 +22,12 @@ export const startSession = (userId: Types.ObjectId, userAgent: string): Promise
     session: (await Session.create({ userId, userAgent: userAgent.slice(0, USER_AGENT_LENGTH), ...seenNow() })).toObject(),
   }))
 
+const readUsers = readerById((ids) => User.find({ _id: { $in: ids } }).lean<OpenUser[]>())
+const readSessions = readerById((ids) => Session.find({ _id: { $in: ids } }).lean<StoredSession[]>())
+
 /** The caller behind a session, or a 401 that says whether the session or the whole account has gone. */
 export const callerOf = async ({ userId, sessionId }: Omit<Claims, 'generation'>): Promise<Caller> => {
-  const [user, session] = await Promise.all([User.findById(userId).lean<OpenUser>(), Session.findById(sessionId).lean()])
+  const [[user], [session]] = await Promise.all([readUsers([userId]), readSessions([sessionId])])
   if (user?.status === 'closed') {
     throw notSignedIn('account_closed')
   }

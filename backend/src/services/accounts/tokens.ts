@@ -1,4 +1,5 @@
-import { errors, jwtVerify, SignJWT } from 'jose'
+import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose'
+import { LRUCache } from 'lru-cache'
 import { keyFor } from '@/database/secret'
 import { notSignedIn } from '@/errors'
 import type { StoredSession } from '@/models/Session'
@@ -17,9 +18,19 @@ export const signToken = (kind: TokenKind, session: StoredSession): Promise<stri
   return (kind === 'access' ? token.setExpirationTime(ACCESS_LIFETIME) : token).sign(keyFor(kind))
 }
 
+/** A device sends the same token many times, and checking its signature is a large part of a request's cost. */
+const verified = new LRUCache<string, Claims & JWTPayload>({ max: 10_000 })
+
 export const readToken = async (kind: TokenKind, token: string): Promise<Claims> => {
+  const key = `${kind} ${token}`
+  const known = verified.get(key)
+  if (known && (known.exp ?? Infinity) * 1000 > Date.now()) {
+    return known
+  }
   try {
-    return (await jwtVerify<Claims>(token, keyFor(kind), { algorithms: ['HS256'] })).payload
+    const { payload } = await jwtVerify<Claims>(token, keyFor(kind), { algorithms: ['HS256'] })
+    verified.set(key, payload)
+    return payload
   } catch (error) {
     throw notSignedIn(error instanceof errors.JWTExpired ? 'token_expired' : 'session_ended')
   }

@@ -1,6 +1,7 @@
 import type { Types } from 'mongoose'
 import type { ListingStatus } from '@latchkey/contract/choices'
 import { settings } from '@/config/settings'
+import { readerById } from '@/database/readerById'
 import { Listing, type StoredListing } from '@/models/Listing'
 import { User } from '@/models/User'
 import { NAMED, type Named } from '@/services/accounts/userViews'
@@ -8,10 +9,13 @@ import { NAMED, type Named } from '@/services/accounts/userViews'
 /** A listing with its owner, whose standing decides whether it may be shown. */
 export interface Home { listing: StoredListing, owner: Named }
 
+const readListings = readerById((ids) => Listing.find({ _id: { $in: ids } }).lean<StoredListing[]>())
+const readOwners = readerById((ids) => User.find({ _id: { $in: ids } }, NAMED).lean<Named[]>())
+
 /** Joins listings to their owners in one query. Demo homes drop out where they are not served. */
 export const withOwners = async (listings: StoredListing[]): Promise<Home[]> => {
   const served = listings.filter((listing) => settings.DEMO || !listing.demo)
-  const owners = await User.find({ _id: { $in: served.map((listing) => listing.ownerId) } }, NAMED).lean()
+  const owners = await readOwners(served.map((listing) => listing.ownerId))
   const ownerById = new Map(owners.map((owner) => [String(owner._id), owner]))
   return served.flatMap((listing) => {
     const owner = ownerById.get(String(listing.ownerId))
@@ -20,8 +24,8 @@ export const withOwners = async (listings: StoredListing[]): Promise<Home[]> => 
 }
 
 /** Homes by id, in two queries however many are asked for. */
-export const loadHomes = async (ids: (Types.ObjectId | string)[]): Promise<Map<string, Home>> => {
-  const homes = await withOwners(await Listing.find({ _id: { $in: ids } }).lean())
+export const loadHomes = async (ids: (Types.ObjectId | string)[], read: typeof readListings = readListings): Promise<Map<string, Home>> => {
+  const homes = await withOwners(await read(ids))
   return new Map(homes.map((home) => [String(home.listing._id), home]))
 }
 

@@ -1,6 +1,7 @@
 import type { mongo } from 'mongoose'
+import { readerById } from '@/database/readerById'
 import { Listing, type StoredListing } from '@/models/Listing'
-import { isLive, withOwners, type Home } from '@/services/listings/homes'
+import { isLive, loadHomes, withOwners, type Home } from '@/services/listings/homes'
 import type { Entry } from './cell'
 
 /** Small enough that a batch is garbage before it is old, which keeps the heap from swelling during a build. */
@@ -62,8 +63,7 @@ export const readHomes = async (filter: mongo.Document, onBatch: (batch: Batch) 
   }
 }
 
+const readCards = readerById((ids) => Listing.find({ _id: { $in: ids } }, CARD).lean<StoredListing[]>())
+
 /** The homes of one page, without their address or the long texts that no card shows. */
-export const readPage = async (ids: string[]): Promise<Map<string, Home>> => {
-  const homes = await withOwners(await Listing.find({ _id: { $in: ids } }, CARD).lean<StoredListing[]>())
-  return new Map(homes.map((home) => [String(home.listing._id), home]))
-}
+export const readPage = (ids: string[]): Promise<Map<string, Home>> => loadHomes(ids, readCards)
