@@ -95,7 +95,7 @@ const listHomes = async (people) => {
 /** Builds it over HTTP, as its people would. */
 export const buildWorld = async (server) => {
   const names = ['stranger', 'contact', 'owner', 'moderator', 'suspended', 'leaver']
-  const people = Object.fromEntries(await Promise.all(names.map(async (name) => [name, await server.signIn({ displayName: `The ${name}` })])))
+  const people = Object.fromEntries(await Promise.all(names.map(async (name) => [name, await server.signIn({ displayName: name === 'owner' ? '9 Namesake Road Ltd' : `The ${name}` })])))
   const { stranger, contact, owner, moderator, suspended, leaver } = people
   const crowd = await several((index) => server.signIn({ displayName: `Bystander ${index}` }))
   await addModerator(moderator.email)
@@ -151,6 +151,7 @@ export const personalSecrets = ({ people }) => [
     { name: `the ${name}'s email`, pattern: new RegExp(email), readers: [name] },
     { name: `the ${name}'s tokens`, pattern: new RegExp(`${accessToken}|${refreshToken}`), readers: [] },
   ]),
+  { name: 'an address in the owner\'s name', pattern: /Namesake/, readers: ['contact', 'owner', 'suspended'] },
   { name: 'an enquiry', pattern: /An enquiry in confidence/, readers: ['contact', 'owner', 'suspended', 'moderator'] },
   { name: 'a reply', pattern: /See you at/, readers: ['contact', 'owner', 'moderator'] },
   { name: 'a report', pattern: /A report in confidence/, readers: ['contact', 'moderator'] },

@@ -1,13 +1,13 @@
 import type { Types } from 'mongoose'
 import { ID_PATTERN } from '@latchkey/contract/schemas/common'
 import type { Party } from '@latchkey/contract/schemas/moderation'
+import { maskName } from '@latchkey/masking/anyAddress'
 import type { HomeAddress } from '@latchkey/masking/masker'
 import { settings } from '@/config/settings'
 import { emailKeyOf } from '@/database/secret'
 import { Suspension } from '@/models/Suspension'
 import { User } from '@/models/User'
 import type { OpenUser } from '@/services/accounts/caller'
-import { maskName } from './masking'
 
 /** How a record points at someone: by their account, and by their email's key, which outlives it. */
 export interface Lead { id?: Types.ObjectId | string, key?: string }

@@ -3,7 +3,7 @@ import type * as z from 'zod'
 import { weeklyRent } from '@latchkey/contract/rules/rent'
 import type { cardSchema, listingSchema, Withheld } from '@latchkey/contract/schemas/listingViews'
 import type { Person } from '@latchkey/contract/schemas/users'
-import { createMasker } from '@latchkey/masking/masker'
+import { maskName } from '@latchkey/masking/anyAddress'
 import { personView } from '@/services/accounts/userViews'
 import { isLive, isWithheld, statusOf, type Home } from '@/services/listings/homes'
 
@@ -36,10 +36,10 @@ const summaryOf = (home: Home, { saved = false }: Ties): Omit<CardView, 'photo' 
 const withheldView = (home: Home, { saved = false }: Ties): Withheld =>
   ({ id: String(home.listing._id), withheld: true, available: false, status: statusOf(home) === 'hidden' ? 'hidden' : 'withdrawn', saved })
 
-/** A name such as "47 Alder Road Ltd" gives the home away too. It can change at any time, so it is masked as it is read. */
-export const publicOwner = ({ listing, owner }: Home): Person => {
+/** A name such as "47 Alder Road Ltd" gives away this home, or another of theirs. It can change at any time, so it is masked as it is read. */
+const publicOwner = ({ listing, owner }: Home): Person => {
   const person = personView(owner, 'landlord')
-  return owner.status !== 'closed' && owner.displayName ? { ...person, displayName: createMasker(listing).mask(person.displayName) } : person
+  return owner.status !== 'closed' && owner.displayName ? { ...person, displayName: maskName(person.displayName, listing) } : person
 }
 
 const fullView = (home: Home, view: ListingView['view'], ties: Ties): ListingView => {
