@@ -117,10 +117,7 @@ for (const [index, { name, where, open }] of INTERFACES.entries()) {
 
 test('a tab whose cookie another tab has used up still says that the account is closed', async ({ site, server }) => {
   const user = await server.signIn()
-  await signInToSite(site, server, user.email)
-  const [socket] = await Promise.all([site.waitForEvent('websocket'), site.goto('/privacy')])
-  await socket.waitForEvent('framereceived')
-  await site.waitForLoadState('networkidle')
+  await Promise.all([site.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived')), signInToSite(site, server, user.email)])
   await site.context().clearCookies()
   await user.delete('/account').expect(204)
   await expect(site.getByText('This account has been closed')).toBeVisible()
@@ -133,8 +130,12 @@ test('someone with no app, signed out, finds the page from the footer, signs in 
   await expect(site.getByRole('heading', { name: 'What stays, and for how long' })).toBeVisible()
   await inspect(site, 'site-closing-guest', { fullPage: true })
   await completeSignIn(site, server, user.email)
+  await site.keyboard.press('Tab')
+  await expect(site.getByRole('button', { name: 'Download my data' })).toBeFocused()
   await confirmClosing(site)
   await expect(confirmation(site)).toBeVisible()
+  await site.keyboard.press('Tab')
+  await expect(site.getByRole('link', { name: 'Done' })).toBeFocused()
   await user.get('/me').expect(401)
 })
 

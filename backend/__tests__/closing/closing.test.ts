@@ -38,6 +38,15 @@ test('every token and code stops working, and says why', async () => {
   await server.guest.post('/auth/verify', { email: phone.email, code }).expect(401)
 })
 
+test('a device with no session learns that its last account has closed, and only then', async () => {
+  const [leaver, stayer] = await Promise.all([server.signIn(), server.signIn()])
+  const path = `/auth/session?lastUserId=${leaver.id}`
+  await server.guest.get(path).expect(200, { user: null })
+  await leaver.delete('/account').expect(204)
+  await server.guest.get(path).expect(200, { user: null, closed: true })
+  expect((await stayer.get(path)).body).toEqual({ user: expect.objectContaining({ id: stayer.id }) })
+})
+
 test('a cookie session closes only from our own pages, and loses its cookie on hearing why', async () => {
   const email = newEmail()
   const browser = supertest.agent(server.url)

@@ -4,7 +4,7 @@ import Button from '@mui/material/Button'
 import Paper from '@mui/material/Paper'
 import TextField from '@mui/material/TextField'
 import Typography from '@mui/material/Typography'
-import { useEffect, type FormEvent, type ReactElement } from 'react'
+import { useEffect, useRef, type FormEvent, type ReactElement } from 'react'
 import { Link } from 'react-router'
 import { closingWords } from '@latchkey/client/account/closingWords'
 import { CONFIRMING_WORD } from '@latchkey/client/account/describeClosing'
@@ -51,17 +51,8 @@ const ConfirmForm = ({ closing }: { closing: Closing }): ReactElement => {
   )
 }
 
-/** Also the web address that app stores ask for, so it works for someone who is signed out and has no app. */
-const CloseAccountPage = (): ReactElement => {
-  const closing = useClosing()
-  const { email, closed } = closing
-  // Each stage is a new page to the reader, and the last one ended at the foot of this one.
-  useEffect(() => {
-    window.scrollTo(0, 0)
-  }, [email, closed])
-  if (closed) {
-    return <Confirmation />
-  }
+const Explanation = ({ closing }: { closing: Closing }): ReactElement => {
+  const { email } = closing
   return (
     <Page title={closingWords('title')}>
       <Typography sx={{ mb: 2.5 }}>{email ? closingWords('intro', { email }) : closingWords('guestIntro', { product: PRODUCT_NAME })}</Typography>
@@ -83,6 +74,21 @@ const CloseAccountPage = (): ReactElement => {
       )}
     </Page>
   )
+}
+
+/** Also the web address that app stores ask for, so it works for someone who is signed out and has no app. */
+const CloseAccountPage = (): ReactElement => {
+  const closing = useClosing()
+  const { email, closed } = closing
+  const stage = useRef<HTMLDivElement>(null)
+  // Each stage is a new page to the reader, and the field that they were in has gone with the last one.
+  useEffect(() => {
+    window.scrollTo(0, 0)
+    if (email || closed) {
+      stage.current?.focus({ preventScroll: true })
+    }
+  }, [email, closed])
+  return <Box ref={stage} tabIndex={-1} sx={{ outline: 0 }}>{closed ? <Confirmation /> : <Explanation closing={closing} />}</Box>
 }
 
 export default CloseAccountPage
