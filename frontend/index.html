@@ -7,6 +7,15 @@
     <link rel="icon" href="/icon.svg" type="image/svg+xml">
     <title>%PRODUCT_NAME%</title>
     <meta name="description" content="Find a home to rent anywhere in the UK and deal directly with its landlord, with no fees.">
+    <style>
+      /* A home's page is served with its first photo, placed where the gallery will be. */
+      #first-photo { box-sizing: border-box; max-width: 1240px; margin: auto }
+      #first-photo img { display: block; width: 100%; aspect-ratio: 3 / 2; object-fit: cover; background: #ddd }
+      @media (min-width: 960px) {
+        #first-photo { padding: 24px 456px 0 24px }
+        #first-photo img { border-radius: 5px }
+      }
+    </style>
   </head>
   <body style="margin:0;background:#fafafa">
     <div id="root">
@@ -16,6 +25,7 @@
           <img src="/icon.svg" alt="" width="30" height="30">%PRODUCT_NAME%
         </div>
       </div>
+      <div id="first-photo"></div>
     </div>
     <script type="module" src="/src/main.tsx"></script>
   </body>

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { build, type BuildOptions } from 'esbuild'
+import { precompress } from './precompress'
 import { keepOffline } from './serviceWorker'
 import { EXPO_ENV, ROOT, runQuietly, TOOLS } from './shell'
 
@@ -43,14 +44,16 @@ export const exportApp = (platforms: string[], folder: string): Promise<void> =>
 
 const TARGETS: Record<string, { label: string, packages: string[], make: () => Promise<unknown> }> = {
   backend: { label: 'the server', packages: ['contract', 'masking'], make: async () => build(await backendBundle()) },
-  frontend: { label: 'the website', packages: ['contract', 'client', 'web-ui', 'map', 'masking'], make: () => withVite('frontend').then(() => keepOffline('frontend')) },
-  admin: { label: 'the back office', packages: ['contract', 'client', 'web-ui'], make: () => withVite('admin') },
-  mobile: { label: 'the phone app for the web', packages: ['contract', 'client', 'map'], make: () => exportApp(['web'], 'dist').then(() => keepOffline('mobile')) },
+  frontend: { label: 'the website', packages: ['contract', 'client', 'web-ui', 'map', 'masking'], make: () => withVite('frontend').then(() => keepOffline('frontend')).then(() => precompress('frontend')) },
+  admin: { label: 'the back office', packages: ['contract', 'client', 'web-ui'], make: () => withVite('admin').then(() => precompress('admin')) },
+  mobile: { label: 'the phone app for the web', packages: ['contract', 'client', 'map'], make: () => exportApp(['web'], 'dist').then(() => keepOffline('mobile')).then(() => precompress('mobile')) },
 }
+
+const RECIPES = ['package-lock.json', ...['targets', 'viteConfig', 'serviceWorker', 'precompress'].map((name) => `scripts/${name}.ts`)]
 
 const fingerprint = async (folders: string[]): Promise<string> => {
   const hash = createHash('sha256')
-  for (const file of ['package-lock.json', 'scripts/targets.ts', ...(await Promise.all(folders.map(filesUnder))).flat()].sort()) {
+  for (const file of [...RECIPES, ...(await Promise.all(folders.map(filesUnder))).flat()].sort()) {
     hash.update(file).update(await readFile(path.join(ROOT, file)))
   }
   return hash.digest('hex')

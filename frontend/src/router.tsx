@@ -3,19 +3,20 @@ import { CrashNotice } from '@latchkey/web-ui/CrashNotice'
 import { lazyPage } from '@latchkey/web-ui/lazyPage'
 import { Layout } from '@/components/Layout'
 import FrontPage from '@/pages/FrontPage'
+import ListingPage from '@/pages/ListingPage'
 import ResultsPage from '@/pages/ResultsPage'
 
 export const router = createBrowserRouter([{
   element: <Layout />,
   errorElement: <CrashNotice />,
-  hydrateFallbackElement: <></>,
   children: [{
     errorElement: <CrashNotice />,
+    hydrateFallbackElement: <></>,
     children: [
-      // Most visits start on these two, so they come with the first script and not a round trip later.
+      // Most visits start on these three, so they come with the first script and not a round trip later.
       { path: '/', element: <FrontPage /> },
       { path: '/search', element: <ResultsPage /> },
-      { path: '/homes/:id', lazy: lazyPage(() => import('@/pages/ListingPage')) },
+      { path: '/homes/:id', element: <ListingPage /> },
       { path: '/shortlist', lazy: lazyPage(() => import('@/pages/ShortlistPage')) },
       { path: '/sign-in', lazy: lazyPage(() => import('@/pages/SignInPage')) },
       { path: '/close-account', lazy: lazyPage(() => import('@/pages/CloseAccountPage')) },

@@ -6,7 +6,7 @@ import Button from '@mui/material/Button'
 import useMediaQuery from '@mui/material/useMediaQuery'
 import { lazy, Suspense, type ReactElement } from 'react'
 import { Link, NavigationType, useNavigationType } from 'react-router'
-import { useResults } from '@latchkey/client/search/useResults'
+import { useResults, type Results } from '@latchkey/client/search/useResults'
 import { searchWords } from '@latchkey/client/search/words'
 import { SORTS } from '@latchkey/contract/choices'
 import { describeSearch, sortLabel } from '@latchkey/contract/lang/describeSearch'
@@ -23,6 +23,7 @@ import { ResultsHeading } from '@/components/search/ResultsHeading'
 import { ResultsList } from '@/components/search/ResultsList'
 import { SearchBar } from '@/components/search/SearchBar'
 import { ResultsMapPanel } from '@/components/ResultsMapPanel'
+import { useJustArrived } from '@/hooks/useJustArrived'
 import { useSearchAddress } from '@/hooks/useSearchAddress'
 
 // A phone has no rail, so it does not wait for the filters' script.
@@ -32,10 +33,17 @@ const SORT_CHOICES = SORTS.map((value) => ({ value, label: sortLabel(value) }))
 
 const RAIL = { position: 'sticky', top: HEADER_HEIGHT + 16, display: 'flex', flexDirection: 'column', maxHeight: `calc(100dvh - ${HEADER_HEIGHT + 104}px)`, border: 1, borderColor: 'divider', borderRadius: 1, bgcolor: COLOURS.paper }
 
+const FIRST_DRAWN = { phone: 2, wide: 6 }
+
+/** The top of a list, marked as still fetching so that its foot does not ask for more. */
+const topOf = (list: Results['list'], count: number): Results['list'] =>
+  ({ ...list, isFetching: true, data: list.data && { ...list.data, homes: list.data.homes.slice(0, count) } })
+
 const ResultsPage = (): ReactElement => {
   const { terms, refine, onMap, otherView } = useSearchAddress()
   const { list, search, placeFault } = useResults(terms, { returning: useNavigationType() === NavigationType.Pop })
   const wide = useMediaQuery((theme) => theme.breakpoints.up('md'), { noSsr: true })
+  const drawn = useJustArrived(list.data) ? topOf(list, FIRST_DRAWN[wide ? 'wide' : 'phone']) : list
   const applyFilters = (filters: Filters): void => refine({ filters })
   useTitle(list.data && search ? describeSearch(search) : searchWords('homesToRent'))
 
@@ -61,7 +69,7 @@ const ResultsPage = (): ReactElement => {
           </Box>
           <FilterChips filters={terms.filters} onChange={applyFilters} />
           {search && <RadiusHint place={search} radius={search.radiusMiles} />}
-          {onMap && search && list.data?.count !== 0 ? <ResultsMapPanel search={search} /> : <ResultsList list={list} filters={terms.filters} refine={refine} />}
+          {onMap && search && list.data?.count !== 0 ? <ResultsMapPanel search={search} /> : <ResultsList list={drawn} filters={terms.filters} refine={refine} />}
         </Box>
       </Box>
     </>

@@ -1,6 +1,6 @@
 import CssBaseline from '@mui/material/CssBaseline'
 import { ThemeProvider } from '@mui/material/styles'
-import { StrictMode, type ReactElement } from 'react'
+import { startTransition, StrictMode, type ReactElement } from 'react'
 import { createRoot } from 'react-dom/client'
 import { ClientProvider } from '@latchkey/client/cache/ClientProvider'
 import { flushOfflineCache } from '@latchkey/client/cache/offlineCache'
@@ -18,12 +18,14 @@ export const mountSite = async (site: ReactElement): Promise<void> => {
   // Tabs share a session, so signing in or out in one shows in all.
   window.addEventListener('storage', ({ key }) => void ((key ?? STORAGE_PREFIX).startsWith(STORAGE_PREFIX) && loadDevice()))
 
-  createRoot(document.getElementById('root') as HTMLElement).render(
+  const root = createRoot(document.getElementById('root') as HTMLElement)
+  // As a transition the first render goes in slices, between which the browser can paint and scroll.
+  startTransition(() => root.render(
     <StrictMode>
       <ThemeProvider theme={theme}>
         <CssBaseline />
         <ClientProvider>{site}</ClientProvider>
       </ThemeProvider>
     </StrictMode>,
-  )
+  ))
 }

@@ -14,14 +14,18 @@ import { cardOrWithheldView, type CardView } from './views'
 /** The tags that a home's own replace. */
 const GENERAL_TAGS = /<title>[^<]*<\/title>|<meta\s+(?:name="description"|property="og:\w+")[^>]*>/g
 
-const photoTags = (photo: Photo): Markup => {
-  const { srcSet, sizes } = gallerySources(photo)
-  return html`
+/** Where the website's page shows a photo before its script has run. */
+const PHOTO_SLOT = '<div id="first-photo">'
+
+const photoTags = (photo: Photo): Markup => html`
     <meta property="og:image" content="${publicUrl()}${photo.url}">
     <meta property="og:image:width" content="${photo.width}">
     <meta property="og:image:height" content="${photo.height}">
-    <meta name="twitter:card" content="summary_large_image">
-    <link rel="preload" as="image" imagesrcset="${srcSet}" imagesizes="${sizes}" fetchpriority="high">`
+    <meta name="twitter:card" content="summary_large_image">`
+
+const firstPhoto = (photo: Photo | null): string => {
+  const sources = photo && gallerySources(photo)
+  return sources ? html`<img srcset="${sources.srcSet}" sizes="${sources.sizes}" alt="" fetchpriority="high">`.source : ''
 }
 
 const previewTags = ({ id, title, available, rentPcm, approxArea: area, photo, demo }: CardView): Markup => {
@@ -49,11 +53,16 @@ const cardAt = async (path: string): Promise<CardView | undefined> => {
 }
 
 /**
- * The website's page for a path, with a home's share preview in its head where the path is a home's.
+ * The website's page for a path, with a home's share preview and first photo where the path is a home's.
  * It never knows who is asking, so a contact's link previews just as a stranger's does.
  */
 export const withSharePreview = async (page: string, path: string): Promise<string> => {
   // With the database away the plain page is still of use: it shows what the browser has kept.
   const card = await cardAt(path).catch((error: unknown) => isDatabaseAway(error) ? undefined : Promise.reject(error))
-  return card ? page.replace(GENERAL_TAGS, '').replace('</head>', () => `${previewTags(card).source}</head>`) : page
+  if (!card) {
+    return page
+  }
+  return page.replace(GENERAL_TAGS, '')
+    .replace('</head>', () => `${previewTags(card).source}</head>`)
+    .replace(PHOTO_SLOT, () => PHOTO_SLOT + firstPhoto(card.photo))
 }

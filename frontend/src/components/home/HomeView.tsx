@@ -9,6 +9,7 @@ import { Gallery, GALLERY_FRAME } from './Gallery'
 import { HomeActions } from './HomeActions'
 import { HomeDetails } from './HomeDetails'
 import { HomeSummary } from './HomeSummary'
+import { ServedPhoto } from './ServedPhoto'
 
 const COLUMNS = {
   display: 'grid',
@@ -42,14 +43,22 @@ const Columns = ({ gallery, summary, details }: Record<'gallery' | 'summary' | '
   </Box>
 )
 
-/** A home's whole page. A `preview` is of a listing that may not be saved yet, so it has no actions. */
-export const HomeView = ({ home, preview }: { home: Listing, preview?: boolean }): ReactElement => {
+interface HomeViewProps {
+  home: Listing
+  /** The listing may not be saved yet, so it has no actions. */
+  preview?: boolean
+  /** Leaves out the details, for a first render that should be quick. */
+  topOnly?: boolean
+}
+
+/** A home's whole page. */
+export const HomeView = ({ home, preview, topOnly }: HomeViewProps): ReactElement => {
   const text = describeHome(home, useUser()?.id === home.ownerId)
   return (
     <Columns
       gallery={<Gallery photos={home.photos} />}
       summary={<HomeSummary home={home} text={text}>{!preview && <HomeActions home={home} action={text.action} />}</HomeSummary>}
-      details={<HomeDetails home={home} text={text} />}
+      details={!topOnly && <HomeDetails home={home} text={text} />}
     />
   )
 }
@@ -57,4 +66,4 @@ export const HomeView = ({ home, preview }: { home: Listing, preview?: boolean }
 const lines = (...widths: string[]): ReactElement[] => widths.map((width, index) => <Skeleton key={index} width={width} height={44} />)
 
 export const HomeViewSkeleton = (): ReactElement =>
-  <Columns gallery={<Box sx={GALLERY_FRAME} />} summary={lines('90%', '50%', '40%', '100%', '100%', '100%')} details={lines('35%', '100%', '80%')} />
+  <Columns gallery={<Box sx={GALLERY_FRAME}><ServedPhoto /></Box>} summary={lines('90%', '50%', '40%', '100%', '100%', '100%')} details={lines('35%', '100%', '80%')} />

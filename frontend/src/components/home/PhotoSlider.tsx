@@ -2,15 +2,12 @@ import ChevronLeft from '@mui/icons-material/ChevronLeft'
 import ChevronRight from '@mui/icons-material/ChevronRight'
 import Box from '@mui/material/Box'
 import IconButton from '@mui/material/IconButton'
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
-import ReactSlick from 'react-slick'
-import 'slick-carousel/slick/slick.css'
+import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react'
 import { galleryWords } from '@latchkey/client/homes/words'
 import type { Photo } from '@latchkey/contract/schemas/listingViews'
 import { COLOURS } from '@latchkey/web-ui/theme'
 
-// react-slick is CommonJS, so the bundler hands over its whole exports object.
-const Slider = (ReactSlick as unknown as { default: typeof ReactSlick }).default
+const SwipeTrack = lazy(() => import('./SwipeTrack'))
 
 const OVER_PHOTO = { 'position': 'absolute', 'color': COLOURS.ink, '&, &:hover': { bgcolor: COLOURS.paper }, 'boxShadow': 1 }
 const ARROW = { ...OVER_PHOTO, top: '50%', transform: 'translateY(-50%)' }
@@ -23,26 +20,21 @@ export const stepPhoto = ({ photos, index }: PhotoChoice, by: number): number =>
 /** Photos to swipe through, with arrows and a count. It fills its parent, and a photo loads only as it is about to be seen. */
 export const PhotoSlider = ({ draw, ...choice }: PhotoChoice & { draw: (photo: Photo, alt: string) => ReactNode }): ReactElement => {
   const { photos, index, onChange } = choice
-  const slider = useRef<ReactSlick>(null)
-  const [first] = useState(index)
   const [touched, setTouched] = useState(false)
-  useEffect(() => slider.current?.slickGoTo(index), [index])
   const count = { number: index + 1, total: photos.length }
   const isNeeded = (at: number): boolean => at === index || (touched && Math.abs(at - index) === 1)
+  const slides = photos.map((photo, at) => (
+    <Box key={photo.url} sx={{ height: '100%', verticalAlign: 'top', outline: 0 }}>
+      {isNeeded(at) && draw(photo, galleryWords('photo', { ...count, number: at + 1 }))}
+    </Box>
+  ))
 
   return (
-    <Box
-      onPointerEnter={() => setTouched(true)}
-      onFocus={() => setTouched(true)}
-      sx={{ 'position': 'absolute', 'inset': 0, '& :is(.slick-slider, .slick-list, .slick-track, .slick-slide > div)': { height: '100%' } }}
-    >
-      <Slider ref={slider} arrows={false} accessibility={false} infinite={false} waitForAnimate={false} speed={250} initialSlide={first} beforeChange={(_from, to) => onChange(to)}>
-        {photos.map((photo, at) => (
-          <Box key={photo.url} sx={{ height: '100%', verticalAlign: 'top', outline: 0 }}>
-            {isNeeded(at) && draw(photo, galleryWords('photo', { ...count, number: at + 1 }))}
-          </Box>
-        ))}
-      </Slider>
+    <Box onPointerEnter={() => setTouched(true)} onFocus={() => setTouched(true)} sx={{ position: 'absolute', inset: 0 }}>
+      {/* The photo and the arrows do not wait for the script that swipes. */}
+      <Suspense fallback={slides[index]}>
+        {photos.length > 1 ? <SwipeTrack index={index} onChange={onChange}>{slides}</SwipeTrack> : slides}
+      </Suspense>
       {photos.length > 1 && (
         <>
           <IconButton aria-label={galleryWords('previous')} onClick={() => onChange(stepPhoto(choice, -1))} sx={{ ...ARROW, left: 8 }}><ChevronLeft /></IconButton>

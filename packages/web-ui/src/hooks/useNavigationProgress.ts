@@ -1,9 +1,9 @@
 import nprogress from 'nprogress'
-import 'nprogress/nprogress.css'
 import { useEffect } from 'react'
 import { useNavigation } from 'react-router'
 
-nprogress.configure({ showSpinner: false, barSelector: '.bar', template: '<div class="bar" aria-hidden="true" style="background:#f7b644;height:3px;z-index:2000"></div>' })
+// The bar is styled here, since nprogress's own style sheet would hold up the first paint by a round trip.
+nprogress.configure({ showSpinner: false, barSelector: '.bar', template: '<div class="bar" aria-hidden="true" style="position:fixed;top:0;left:0;width:100%;pointer-events:none;background:#f7b644;height:3px;z-index:2000"></div>' })
 
 /** Shows a thin bar while the next page's code loads. */
 export const useNavigationProgress = (): void => {
