@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto'
+import { once } from 'node:events'
 import { readFile } from 'node:fs/promises'
 import { request } from 'node:http'
 import { buffer } from 'node:stream/consumers'
@@ -124,6 +125,22 @@ describe('what is refused', () => {
   test('too many bytes or pixels, naming the limit', async () => {
     await expectRefused(sendPhoto(landlord, Buffer.alloc(3 * 1024 * 1024)), 413, /limit of 2 MB/)
     await expectRefused(sendPhoto(landlord, await picture(9000, 7300).jpeg({ optimiseCoding: false }).toBuffer()), 413, /limit of 64 megapixels/)
+  })
+
+  test.each([
+    ['says so, before it has been sent', { 'Content-Length': 500 * 1024 * 1024 }, (upload) => upload.flushHeaders()],
+    ['does not say how long it is', {}, (upload) => {
+      upload.write('--x\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\n')
+      upload.end(Buffer.concat([Buffer.alloc(3 * 1024 * 1024), Buffer.from('\r\n--x--\r\n')]))
+    }],
+  ])('an upload with too many bytes that %s', async (_name, length, send) => {
+    const headers = { 'Authorization': `Bearer ${landlord.accessToken}`, 'Content-Type': 'multipart/form-data; boundary=x', ...length }
+    const upload = request(`${server.url}/api/photos`, { method: 'POST', headers })
+    send(upload)
+    const [response] = await once(upload, 'response')
+    expect(response.statusCode).toBe(413)
+    expect(String(await buffer(response))).toMatch(/limit of 2 MB/)
+    upload.destroy()
   })
 
   test('a form with no photo, two photos or a broken body', async () => {

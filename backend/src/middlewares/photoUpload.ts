@@ -12,6 +12,10 @@ import { listingWords } from '@/lang/listings'
 import type { Receive } from '@/services/photos/photos'
 
 const MEGABYTE = 1024 * 1024
+/** More than a form's boundaries, headers and other fields can add to its photo. */
+const WRAPPING = 64 * 1024
+
+const tooManyBytes = (): Error => tooLarge(listingFaults('photoTooLarge', { megabytes: settings.MAX_PHOTO_BYTES / MEGABYTE }))
 
 /** A file with no name, which the system frees when it is closed or the process dies. */
 const openNameless = async (): Promise<FileHandle> => {
@@ -28,7 +32,7 @@ const into = (file: FileHandle): StorageEngine => ({
 
 const refusalFor = (error: unknown): unknown => {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    return tooLarge(listingFaults('photoTooLarge', { megabytes: settings.MAX_PHOTO_BYTES / MEGABYTE }))
+    return tooManyBytes()
   }
   // A full disk is our fault. Anything else is a malformed form.
   return (error as NodeJS.ErrnoException).syscall === 'write' ? error : badInput({ photo: listingWords('noPhoto') })
@@ -36,6 +40,9 @@ const refusalFor = (error: unknown): unknown => {
 
 /** Receives the `photo` field onto disk, so that waiting uploads hold no memory. The original is never kept. */
 export const photoIn = (request: Request, response: Response): Receive => async (use) => {
+  if (Number(request.get('Content-Length')) > settings.MAX_PHOTO_BYTES + WRAPPING) {
+    throw tooManyBytes()
+  }
   const file = await openNameless()
   try {
     const limits = { fileSize: settings.MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 }
