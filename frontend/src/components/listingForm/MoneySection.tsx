@@ -11,11 +11,15 @@ import { formWords, SUGGESTED_INCLUSIONS } from '@latchkey/client/listings/words
 import { formatWeeklyRent } from '@latchkey/contract/lang/format'
 import { describeDepositCap } from '@latchkey/contract/rules/listingRules'
 import { weeklyRent } from '@latchkey/contract/rules/rent'
+import { COLOURS } from '@latchkey/web-ui/theme'
 import { Entry, Tags } from './fields'
 import { Row, Section } from './Section'
 import { useNation, useTyped } from './useTyped'
 
 const MONEY = { placeholder: '£', slotProps: { htmlInput: { inputMode: 'decimal' } } } as const
+
+/** The picker has a text box of its own, which the theme's does not reach. */
+const LIKE_OTHER_FIELDS = { '& fieldset': { borderColor: COLOURS.outline } }
 
 const AvailableFrom = (): ReactElement => {
   const { field: { value, onChange }, fieldState: { error } } = useController<TypedListing, 'availableFrom'>({ name: 'availableFrom' })
@@ -27,7 +31,7 @@ const AvailableFrom = (): ReactElement => {
         label={formWords('availableFrom')}
         defaultValue={first}
         onChange={(date, { validationError }) => onChange(date && !validationError ? format(date, 'yyyy-MM-dd') : '')}
-        slotProps={{ textField: { fullWidth: true, error: Boolean(error), helperText: error?.message } }}
+        slotProps={{ textField: { fullWidth: true, sx: LIKE_OTHER_FIELDS, error: Boolean(error), helperText: error?.message } }}
       />
     </LocalizationProvider>
   )

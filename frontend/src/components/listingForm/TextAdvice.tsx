@@ -12,13 +12,15 @@ import { useTyped, type FieldName } from './useTyped'
 const CONTEXT = 30
 const MOST_SHOWN = 10
 
-const Excerpt = ({ text, start, end }: { text: string, start: number, end: number }): ReactElement => (
+interface ExcerptProps { before: string, masked: string, after: string }
+
+const Excerpt = ({ before, masked, after }: ExcerptProps): ReactElement => (
   <li>
-    {start > CONTEXT && '…'}
-    {text.slice(Math.max(0, start - CONTEXT), start)}
-    <Box component="mark" sx={{ px: 0.5, borderRadius: 0.5, bgcolor: COLOURS.accent, color: COLOURS.ink }}>{text.slice(start, end)}</Box>
-    {text.slice(end, end + CONTEXT)}
-    {end + CONTEXT < text.length && '…'}
+    {before.length > CONTEXT && '…'}
+    {before.slice(-CONTEXT)}
+    <Box component="mark" sx={{ px: 0.5, borderRadius: 0.5, bgcolor: COLOURS.accent, color: COLOURS.ink }}>{masked}</Box>
+    {after.slice(0, CONTEXT)}
+    {after.length > CONTEXT && '…'}
   </li>
 )
 
@@ -35,7 +37,10 @@ export const TextAdvice = ({ name }: { name: FieldName }): ReactElement => {
         <Alert role="note" severity="info" icon={<VisibilityOffOutlined />}>
           {formWords('masked')}
           <Box component="ul" sx={{ display: 'grid', gap: 0.5, m: 0, mt: 0.5, p: 0, listStyle: 'none', overflowWrap: 'anywhere' }}>
-            {spans.slice(0, MOST_SHOWN).map(({ start, end }) => <Excerpt key={start} text={text} start={start} end={end} />)}
+            {/* An excerpt stops at its neighbours, so that nothing masked is shown as if it were public. */}
+            {spans.slice(0, MOST_SHOWN).map(({ start, end }, index) => (
+              <Excerpt key={start} before={text.slice(spans[index - 1]?.end, start)} masked={text.slice(start, end)} after={text.slice(end, spans[index + 1]?.start)} />
+            ))}
           </Box>
         </Alert>
       )}

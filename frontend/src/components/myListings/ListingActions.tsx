@@ -2,6 +2,7 @@ import MoreHoriz from '@mui/icons-material/MoreHoriz'
 import Alert from '@mui/material/Alert'
 import Box from '@mui/material/Box'
 import Button from '@mui/material/Button'
+import CircularProgress from '@mui/material/CircularProgress'
 import IconButton from '@mui/material/IconButton'
 import Menu from '@mui/material/Menu'
 import MenuItem from '@mui/material/MenuItem'
@@ -47,7 +48,15 @@ export const ListingActions = ({ listing }: { listing: OwnListing }): ReactEleme
       <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1 }}>
         <Button component={Link} to={`/my-listings/${id}/edit`} variant="outlined">{deskWords('edit')}</Button>
         {likeliest && (
-          <Button variant={isDraft ? 'contained' : 'outlined'} loading={move.isPending} onClick={() => move.mutate(likeliest)}>{labelFor(likeliest, isDraft)}</Button>
+          // Disabling it would drop the keyboard's focus. It takes on a new job once pressed, which a double click must not set off.
+          <Button
+            variant={isDraft ? 'contained' : 'outlined'}
+            aria-disabled={move.isPending}
+            endIcon={move.isPending && <CircularProgress aria-hidden size="1em" color="inherit" />}
+            onClick={({ detail: clicks }) => clicks < 2 && !move.isPending && move.mutate(likeliest)}
+          >
+            {labelFor(likeliest, isDraft)}
+          </Button>
         )}
         {!isDraft && <Button onClick={() => setDialog('holders')}>{deskWords('holders')}</Button>}
         <IconButton aria-label={deskWords('moreActions', { title })} aria-haspopup="menu" sx={{ ml: 'auto' }} onClick={({ currentTarget }) => setMenu(currentTarget)}><MoreHoriz /></IconButton>

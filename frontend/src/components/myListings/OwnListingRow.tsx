@@ -25,11 +25,11 @@ const TONES: Record<ListingStatus, ChipProps['color']> = { draft: 'secondary', l
 export const OwnListingRow = ({ listing }: { listing: OwnListing }): ReactElement => {
   const [cover] = listing.photos
   return (
-    <Paper component="article" variant="outlined" aria-label={listing.title} sx={{ display: 'grid', gridTemplateColumns: { xs: '88px minmax(0, 1fr)', sm: '168px minmax(0, 1fr)' }, alignItems: 'start', gap: 2, p: 2 }}>
-      <Box sx={{ display: 'grid', placeItems: 'center', overflow: 'hidden', aspectRatio: CARD_PHOTO_RATIO, borderRadius: 1, bgcolor: COLOURS.wash, color: COLOURS.muted }}>
+    <Paper component="article" variant="outlined" aria-label={listing.title} sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'start', gap: 2, p: 2 }}>
+      <Box sx={{ display: 'grid', placeItems: 'center', width: { xs: 88, sm: 168 }, overflow: 'hidden', aspectRatio: CARD_PHOTO_RATIO, borderRadius: 1, bgcolor: COLOURS.wash, color: COLOURS.muted }}>
         {cover ? <Box component="img" src={cardPhotoUrl(cover.url)} alt="" loading="lazy" sx={{ width: '100%', aspectRatio: CARD_PHOTO_RATIO, objectFit: 'cover' }} /> : <HomeOutlined />}
       </Box>
-      <Box sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 0.5 }}>
+      <Box sx={{ flex: '1 1 11rem', display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 0.5 }}>
         <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 2, rowGap: 0.5 }}>
           <Typography variant="h3" component="h2" sx={{ minWidth: 0 }}>
             <Link component={RouterLink} to={homePath(listing.id)} underline="hover" sx={{ color: 'inherit' }}>{listing.title}</Link>
@@ -49,7 +49,7 @@ export const OwnListingRow = ({ listing }: { listing: OwnListing }): ReactElemen
           </Typography>
         )}
       </Box>
-      <Box sx={{ gridColumn: '1 / -1', display: 'grid', gap: 1.5 }}>
+      <Box sx={{ width: '100%', display: 'grid', gap: 1.5 }}>
         {listing.status === 'hidden' && <Alert role="note" severity="error">{deskWords('hiddenNote')}</Alert>}
         <ListingActions listing={listing} />
       </Box>
