@@ -1,21 +1,22 @@
 import sharp from 'sharp'
+import { LETTER_SIZES } from '@latchkey/contract/rules/mapLettering'
 import { TILE_PIXELS, toPixel } from '@latchkey/contract/rules/mapProjection'
 import { useServer } from '../support/server'
 
 const server = useServer()
 
-const tileAt = async (point, zoom, across = 0) => {
+const addressOf = (point, zoom, across = 0) => {
   const { x, y } = toPixel(point, zoom)
-  const response = await server.guest.get(`/map/tiles/${zoom - 1}/${Math.floor(x / TILE_PIXELS) + across}/${Math.floor(y / TILE_PIXELS)}`).buffer().expect(200)
-  return { response, svg: String(response.body), left: Math.floor(x % TILE_PIXELS), top: Math.floor(y % TILE_PIXELS) }
+  return `${zoom - 1}/${Math.floor(x / TILE_PIXELS) + across}/${Math.floor(y / TILE_PIXELS)}`
 }
 
-const labelsOf = (svg) => [...svg.matchAll(/<text x="(.+?)" y="(.+?)" font-size="(.+?)".*?>(.*?)</g)].map(([, x, y, size, name]) => ({ x: Number(x), y: Number(y), size: Number(size), name }))
+const namesAt = async (...where) => (await server.guest.get(`/map/names/${addressOf(...where)}`).expect(200)).body.items
 
 /** What a reader sees at a point, under any name. */
 const groundAt = async (point) => {
-  const { svg, left, top } = await tileAt(point, 13)
-  const [red, green, blue] = await sharp(Buffer.from(svg.replace(/<text.*<\/text>/, ''))).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()
+  const { body: svg } = await server.guest.get(`/map/tiles/${addressOf(point, 13)}`).buffer().expect(200)
+  const [left, top] = Object.values(toPixel(point, 13)).map((pixel) => Math.floor(pixel % TILE_PIXELS))
+  const [red, green, blue] = await sharp(svg).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()
   return blue > green ? 'water' : green > red ? 'country' : 'town'
 }
 
@@ -34,16 +35,16 @@ test.each([
   expect(await groundAt(point)).toBe(ground)
 })
 
-test('a tile is an SVG that anyone may keep', async () => {
-  const { response } = await tileAt(LEEDS, 11)
-  expect(response.type).toBe('image/svg+xml')
+test.each([['tiles', 'image/svg+xml'], ['names', 'application/json']])('anyone may keep the %s', async (layer, type) => {
+  const response = await server.guest.get(`/map/${layer}/${addressOf(LEEDS, 11)}`).expect(200)
+  expect(response.type).toBe(type)
   expect(response.headers['cache-control']).toMatch(/^public, max-age=\d{5,}/)
   expect(response.headers['set-cookie']).toBeUndefined()
 })
 
 test('cities are named from afar, and their parts from close to', async () => {
   const headingley = { lat: 53.82, lng: -1.58 }
-  const [far, near] = [await tileAt(headingley, 7), await tileAt(headingley, 13)].map(({ svg }) => labelsOf(svg).map(({ name }) => name))
+  const [far, near] = [await namesAt(headingley, 7), [...await namesAt(headingley, 13, -1), ...await namesAt(headingley, 13)]].map((names) => names.map(({ name }) => name))
   expect(far).toContain('Leeds')
   expect(far).not.toContain('Headingley')
   expect(near).toContain('Headingley')
@@ -51,9 +52,8 @@ test('cities are named from afar, and their parts from close to', async () => {
 
 test.each([6, 8, 10, 12, 14])('at zoom %i names do not overlap, even across the edge of a tile', async (zoom) => {
   const london = { lat: 51.51, lng: -0.13 }
-  const east = labelsOf((await tileAt(london, zoom, 1)).svg).map((label) => ({ ...label, x: label.x + TILE_PIXELS }))
-  const labels = [...new Map([...labelsOf((await tileAt(london, zoom)).svg), ...east].map((label) => [JSON.stringify(label), label])).values()]
-  const halfWidth = ({ name, size }) => name.replace(/&.*?;/g, '&').length * size * 0.3
+  const labels = [...await namesAt(london, zoom), ...await namesAt(london, zoom, 1)].map((place) => ({ ...place, ...toPixel(place, zoom), size: LETTER_SIZES[place.lettering] }))
+  const halfWidth = ({ name, size }) => name.length * size * 0.3
   const overlaps = labels.flatMap((one, index) => labels.slice(index + 1)
     .filter((other) => Math.abs(one.x - other.x) < halfWidth(one) + halfWidth(other) && Math.abs(one.y - other.y) < (one.size + other.size) / 2)
     .map((other) => `${one.name} and ${other.name}`))
@@ -62,7 +62,9 @@ test.each([6, 8, 10, 12, 14])('at zoom %i names do not overlap, even across the 
 })
 
 test.each(['3/3/2', '14/8000/5000', '7/128/41', '7/62/128', '7/-1/41', '7/6.5/41', '7/1e1/41', 'z/x/y', '7/62/99999999999999999999'])('there is no tile %s', async (address) => {
-  const { body, headers } = await server.guest.get(`/map/tiles/${address}`).expect(404)
-  expect(body.code).toBe('not_found')
-  expect(headers['cache-control']).toBe('no-store')
+  for (const layer of ['tiles', 'names']) {
+    const { body, headers } = await server.guest.get(`/map/${layer}/${address}`).expect(404)
+    expect(body.code).toBe('not_found')
+    expect(headers['cache-control']).toBe('no-store')
+  }
 })

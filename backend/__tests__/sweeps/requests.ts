@@ -30,6 +30,7 @@ const EXAMPLES = {
   'PATCH /me': () => [{ body: { displayName: 'A new name' } }],
   'PUT /me/push-token': () => [{ body: { token: 'another-token' } }],
   'GET /places': () => [{ query: { q: 'Headingley' } }],
+  'GET /map/names/:z/:x/:y': () => [{ params: { z: 7, x: 62, y: 41 } }],
   'GET /map/tiles/:z/:x/:y': () => [{ params: { z: 7, x: 62, y: 41 } }],
   'GET /listings': () => SEARCHES.map((query) => ({ query })),
   'GET /listings/pins': () => SEARCHES.map((query) => ({ query })),

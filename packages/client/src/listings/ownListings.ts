@@ -25,7 +25,7 @@ export const useListingToEdit = (id: string): UseQueryResult<ListingOrWithheld> 
 /** A home can be in any cached list or page, so all of them are refreshed. */
 const confirm = async (outcome: OwnerStatus | 'saved' | 'deleted'): Promise<void> => {
   platform.notify(deskWords(outcome), 'success')
-  await queryClient.invalidateQueries({ predicate: ({ queryKey: [kind] }) => kind !== 'postcode' && kind !== 'listingToEdit' })
+  await queryClient.invalidateQueries({ predicate: ({ queryKey: [kind] }) => !['postcode', 'mapNames', 'listingToEdit'].includes(String(kind)) })
 }
 
 export interface ListingSave {

@@ -4,10 +4,12 @@ import { useMapEvents } from 'react-leaflet'
 import { keepWithin } from '@latchkey/client/map/homeArea'
 import { mapWords } from '@latchkey/client/map/words'
 import { CELLS_PER_DEGREE, roundPoint, type Point } from '@latchkey/contract/rules/geometry'
-import { MAP_ZOOM } from '@latchkey/contract/rules/mapProjection'
+import { fromPixel, MAP_ZOOM, toPixel } from '@latchkey/contract/rules/mapProjection'
 import { BaseMap } from './BaseMap'
 import { ButtonMarker } from './ButtonMarker'
+import { PlaceNames } from './PlaceNames'
 import { SoftCircle } from './SoftCircle'
+import { useMapView } from './useMapView'
 
 export interface PinPickerProps {
   /** Where the postcode falls. The pin starts here. */
@@ -23,11 +25,18 @@ const ARROWS: Record<string, Point> = { ArrowUp: { lat: 1, lng: 0 }, ArrowDown: 
 
 const IN_VIEW: PanInsideOptions = { padding: [70, 70] }
 
+/** The pin stands on its point, so most of it is above that. */
+const headOf = (pin: Point, zoom: number): Point => {
+  const { x, y } = toPixel(pin, zoom)
+  return fromPixel({ x, y: y - 18 }, zoom)
+}
+
 const MovablePin = ({ origin, value, onChange, maxMiles }: PinPickerProps): ReactElement => {
   const pin = value ?? origin
   const { lat, lng } = pin
+  const { zoom } = useMapView()
   const move = (to: Point): void => onChange(keepWithin(origin, maxMiles, { lat: to.lat, lng: to.lng }))
-  const map = useMapEvents({ click: ({ latlng }) => move(latlng), resize: () => map.panInside(pin, IN_VIEW) })
+  const map = useMapEvents({ click: ({ latlng }) => move(latlng), resize: () => map.panInside(pin, { ...IN_VIEW, animate: false }) })
   useEffect(() => {
     map.panInside({ lat, lng }, IN_VIEW)
   }, [map, lat, lng])
@@ -41,6 +50,7 @@ const MovablePin = ({ origin, value, onChange, maxMiles }: PinPickerProps): Reac
   return (
     <>
       <SoftCircle centre={roundPoint(pin)} />
+      <PlaceNames pins={[pin, headOf(pin, zoom)]} />
       <ButtonMarker at={pin} onMoved={move} onKeyDown={step} className="map-picker-pin" aria-label={mapWords('pickerPin')} />
     </>
   )
