@@ -120,3 +120,13 @@ test('the app explains a place that it cannot find, a failure and an empty searc
   await button(app, `Without “Up to £1”: ${await countOf(server, LONDON)} homes`).click()
   await expect(cards(app).first()).toBeVisible()
 })
+
+test('on a small phone, a long place name stays clear of Map view and the toolbar is one row', async ({ device }) => {
+  const app = await device(PHONE)
+  await app.goto('/app/search?q=Llanfairpwllgwyngyll&pets=true')
+  const boxes = [app.getByRole('heading', { name: 'Llanfairpwllgwyngyll, Anglesey', exact: true }), ...['Map view', 'Filters (1)', 'Save as alert'].map((name) => button(app, name))]
+  await expect(button(app, 'Save as alert')).toBeVisible()
+  const [title, map, filters, alert] = await Promise.all(boxes.map((each) => each.boundingBox()))
+  expect(title.x + title.width).toBeLessThanOrEqual(map.x)
+  expect(alert.y).toBe(filters.y)
+})

@@ -14,6 +14,7 @@ import { HomeList } from '@/components/HomeList'
 import { ListFoot } from '@/components/ListFoot'
 import { Loadable } from '@/components/Loadable'
 import { Notice } from '@/components/Notice'
+import { RoundButton } from '@/components/RoundButton'
 import { ScrollScreen } from '@/components/ScrollScreen'
 import { FiltersButton } from '@/components/search/FiltersButton'
 import { ResultsHead } from '@/components/search/ResultsHead'
@@ -33,7 +34,8 @@ export const ResultsScreen = ({ navigation, route: { params } }: ScreenProps<'Re
   const title = search?.placeLabel || terms.placeLabel || searchWords('homesToRent')
   useLayoutEffect(() => navigation.setOptions({
     title,
-    headerRight: () => !placeFault && <Button compact mode="text" icon="map-outline" onPress={() => navigation.navigate('Map', params)}>{searchWords('mapView')}</Button>,
+    // The header keeps only an icon's width clear of a long title.
+    headerRight: () => !placeFault && <RoundButton icon="map-outline" label={searchWords('mapView')} onPress={() => navigation.navigate('Map', params)} />,
   }), [navigation, params, placeFault, title])
 
   if (placeFault) {

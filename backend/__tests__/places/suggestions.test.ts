@@ -106,12 +106,33 @@ describe('names', () => {
     ['Hackney', 'Hackney, London', 'borough'],
     ['Kent', 'Kent', 'county'],
     ['leeds train station', 'Leeds station', 'station'],
+    ['finsbury park tube', 'Finsbury Park station, London', 'station'],
+    ['2 bed flat leeds', 'Leeds', 'city'],
+    ['York flats to rent', 'York', 'city'],
+    ['shef city centre', 'Sheffield', 'city'],
+    ['sussex uni', 'University of Sussex, Brighton', 'area'],
+    ['E14 London', 'E14', 'district'],
   ])('%s is %s', async (q, label, kind) => {
     expect(await first(q)).toEqual({ label, kind, id: expect.any(String), lat: expect.any(Number), lng: expect.any(Number), bounds: expect.any(Object) })
   })
 
   test('a street that is not known gives its town, and says so', async () => {
     expect(await suggestions('47 Alder Road, Leeds')).toMatchObject([{ label: 'Leeds', note: 'We don\'t know 47 Alder Road, so this is all of Leeds.' }])
+  })
+
+  test.each([
+    ['high street bristol', 'Bristol'],
+    ['North Leeds', 'Leeds'],
+    ['University of Leeds', 'Leeds'],
+    ['Warwick University', 'Warwick, Warwickshire'],
+    ['Clapham Common', 'Clapham, London'],
+    ['Camden Town tube', 'Camden Town, London'],
+  ])('%s is not known, so it gives %s and says so', async (q, label) => {
+    expect(await suggestions(q)).toMatchObject([{ label, note: `We don't know ${q}, so this is all of ${label}.` }])
+  })
+
+  test.each(['Cape Town', 'Kemp Town', 'New York City', 'Birmingham Alabama', 'Oxford Circus tube', 'two bed flat', 'flats to rent'])('%s gets no far-fetched guess', async (q) => {
+    expect(await labels(q)).toEqual([])
   })
 
   test('the first suggestion is right for at least 97% of the everyday searches, and abroad and nonsense give nothing', () => {
@@ -170,6 +191,10 @@ describe('the whole gazetteer', () => {
     }
   })
 
+  test('only a council has a comma in its name', () => {
+    expect(allPlaces().filter(({ name, kind }) => kind !== 'borough' && name.includes(',')).map(({ label }) => label)).toEqual([])
+  })
+
   test('every place is inside its own bounds, which are on the grid', () => {
     expect(allPlaces().filter((place) => !withinBounds(place, place.bounds) || widenBounds(place.bounds).north !== place.bounds.north).map(({ label }) => label)).toEqual([])
   })
@@ -202,4 +227,11 @@ describe('the whole gazetteer', () => {
     [53.99, -1.54, 'Harrogate, North Yorkshire'],
     [55.13, -6.67, 'Coleraine, Northern Ireland'],
   ])('the area at %d, %d is %s', (lat, lng, name) => expect(areaNameAt({ lat, lng })).toBe(name))
+
+  test('no area is named after a landmark, a note in the data or a misspelt suburb', () => {
+    const names = new Set(allPlaces().map(({ area }) => area?.name))
+    const wanted = ['Armley, Leeds', 'Canary Wharf, London']
+    const unwanted = ['Arley, Leeds', 'Canal Wharf, Leeds', 'Buckingham Palace, London', 'Stobcross (historical), Glasgow']
+    expect([...wanted, ...unwanted].filter((name) => names.has(name))).toEqual(wanted)
+  })
 })

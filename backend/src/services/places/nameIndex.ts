@@ -1,5 +1,5 @@
 import { firstNotBefore } from './lists'
-import { keysOf, shortNamesOf, soundAlikes, wordsOf } from './spelling'
+import { keysOf, shortNamesOf, soundAlikes, turnedNamesOf, wordsOf } from './spelling'
 import { buildTypoIndex, type TypoIndex } from './typoIndex'
 
 /** Every key by which a place can be found, sorted. */
@@ -36,7 +36,7 @@ const costsByKey = ({ name, otherNames, kind }: Indexable): Map<string, number> 
   const own = keysOf(name)
   // A town that goes by its last word, as Hull does, does not go by its first.
   const spoken = otherNames.includes(name.split(' ').slice(2).join(' ')) && name.includes(' upon ') ? [] : shortNamesOf(name)
-  const short = [...spoken, ...kind === 'station' ? [name, ...spoken].map((each) => each.replace(/ station$/, '')) : []]
+  const short = [...spoken, ...turnedNamesOf(name), ...kind === 'station' ? [name, ...spoken].map((each) => each.replace(/ station$/, '')) : []]
   const ways: [string[], number][] = [
     [laterWordsOf(name).flatMap(keysOf), NAME_COST.laterWord],
     [keysOf(/^County (.+)/.exec(name)?.[1] ?? ''), NAME_COST.bareCounty],

@@ -7,7 +7,7 @@ export const wordsOf = (text: string): string[] =>
 export const keyOf = (text: string): string => wordsOf(text).join('')
 
 /** Words that people swap freely. The first is the usual one, and a blank means that it can be left out. */
-const INTERCHANGEABLE = [['st', 'saint'], ['on', 'upon'], ['and', '', 'n'], ['', 'the'], ['county', 'co'], ['great', 'gt'], ['road', 'rd'], ['street', 'st']]
+const INTERCHANGEABLE = [['st', 'saint'], ['on', 'upon'], ['and', '', 'n'], ['', 'the'], ['county', 'co'], ['great', 'gt'], ['road', 'rd'], ['street', 'st'], ['university', 'uni']]
 
 const swapsFor = (word: string): string[] => INTERCHANGEABLE.find((set) => set.includes(word)) ?? [word]
 
@@ -37,6 +37,10 @@ const DROPPED_IN_SPEECH = [
 /** What people call a place for short: Stoke, Leamington, Tunbridge Wells. */
 export const shortNamesOf = (name: string): string[] =>
   DROPPED_IN_SPEECH.reduce((names, dropped) => [...new Set([...names, ...names.map((each) => each.replace(dropped, ''))])], [name]).slice(1)
+
+/** A university is named either way round. */
+export const turnedNamesOf = (name: string): string[] =>
+  [name.replace(/^University of (.+)/, '$1 University'), name.replace(/(.+) University$/, 'University of $1')].filter((turned) => turned !== name)
 
 /** A name as it is shown. */
 export const tidyName = (name: string): string => name.replace(/\b(Saint|St\.?)\s+/g, 'St ').replace(/\s+/g, ' ').trim()

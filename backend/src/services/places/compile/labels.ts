@@ -43,12 +43,15 @@ export const labelPlaces = (places: Draft[], districts: Place[]): Map<Draft, str
 
 /** A name like these could be taken for a home's street. */
 const STREET_LIKE = / (Street|Road|Lane|Row|Avenue|Close|Square|Terrace|Place|Way|Drive|Crescent|Gardens|Estate|Farm)$/
-const FAMOUS_RANK = 4.1
+/** Nobody says that they live in a landmark, or in what any town has. */
+const LANDMARK_LIKE = /(^| )(Wharf|Point|Corner|Palace|Cathedral|Docks?|Waterfront|District|Centre|Bank|(Science|Business|Retail|Industrial) Park)$/
+/** Above what being in the thick of a city gives alone. */
+const FAMOUS_RANK = 4.2
 
 /** What homes around a place are said to be in, if it is fit to name them. */
 export const areaOf = (place: Draft): NamedPlace['area'] => {
   const { name, kind, rank, bounds, council } = place
-  if (!council || kind === 'station' || kind === 'borough' || (STREET_LIKE.test(name) && rank < FAMOUS_RANK)) {
+  if (!council || kind === 'station' || kind === 'borough' || ((STREET_LIKE.test(name) || LANDMARK_LIKE.test(name)) && rank < FAMOUS_RANK)) {
     return undefined
   }
   const miles = kind === 'city' || kind === 'town' ? milesAcrossHalf(bounds) : 0.07 * 1.75 ** rank

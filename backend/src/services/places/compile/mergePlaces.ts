@@ -1,9 +1,9 @@
 import { milesBetween, withinBounds } from '@latchkey/contract/rules/geometry'
 import type { Layer, SourcePlace } from '../format'
-import { cheapest, fileUnder, groupBy } from '../lists'
+import { cheapest, fileUnder } from '../lists'
 import { namedPlaceId } from '../placeIds'
 import { shortNamesOf, tidyName, usualKeyOf } from '../spelling'
-import { withinEdits } from '../typoIndex'
+import { withoutMisspellings } from './misspellings'
 
 /** All that the sources know of one place. */
 export interface MergedPlace extends SourcePlace {
@@ -60,16 +60,10 @@ const matchingKeys = ({ name, otherNames = [] }: SourcePlace): Set<string> => ne
 
 const LARGEST_FIRST = ['city', 'town', 'village', 'area', 'station']
 
-const asShown = (place: SourcePlace): SourcePlace =>
-  ({ ...place, name: tidyName(place.kind === 'station' ? `${place.name.replace(/( Rail(way)?)? Station$/i, '')} station` : place.name) })
-
-/** Drops an obscure place that is one letter from the name of a neighbour, since it is that neighbour misspelt. */
-const withoutMisspellings = (places: MergedPlace[]): MergedPlace[] => {
-  const keyed = places.map((place, order) => ({ place, order, key: usualKeyOf(place.name) }))
-  const alike = groupBy(keyed, ({ key }) => key.slice(0, 3))
-  const isObscure = ({ official, fame, population }: MergedPlace): boolean => !official && fame === 0 && !population
-  return keyed.filter(({ place, order, key }) => !isObscure(place) || key.length < 6 || !alike.get(key.slice(0, 3))?.some((other) =>
-    Math.abs(other.place.lat - place.lat) < 0.03 && (other.order < order || !isObscure(other.place)) && withinEdits(key, other.key, 1) && milesBetween(place, other.place) < 1.5)).map(({ place }) => place)
+const asShown = (place: SourcePlace): SourcePlace => {
+  // A comma in a source's name only says where the place is, which is the label's job.
+  const name = place.kind === 'borough' ? place.name : place.name.replace(/,.*/, '')
+  return { ...place, name: tidyName(place.kind === 'station' ? `${name.replace(/( Rail(way)?)? Station$/i, '')} station` : name) }
 }
 
 /** One list from all the layers, in which no place is there twice. */

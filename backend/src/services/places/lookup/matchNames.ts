@@ -11,6 +11,10 @@ export interface Match {
   score: number
   /** The text is a whole name of the place, rightly spelt. */
   exact: boolean
+  /** The text is only the start of its name. */
+  unfinished?: boolean
+  /** The text leaves out the start of its name. */
+  laterWord: boolean
 }
 
 /** In rank, where 1 is ten times the population. */
@@ -31,7 +35,8 @@ const matchAt = ({ places, names }: Gazetteer, row: number, cost: number): Match
   const position = names.places[row] ?? 0
   const place = places[position] as NamedPlace
   const nameCost = names.costs[row] ?? 0
-  return { place, position, score: place.rank - nameCost - cost, exact: cost === 0 && nameCost < NAME_COST.laterWord }
+  const laterWord = nameCost === NAME_COST.laterWord
+  return { place, position, score: place.rank - nameCost - cost, exact: cost === 0 && !laterWord, laterWord }
 }
 
 /** The best of some matches, each place once. */
@@ -67,7 +72,7 @@ export const matchStart = (gazetteer: Gazetteer, key: string, limit: number): Ma
       floor = best.length > 3 * limit ? scores[best.pop() ?? 0] ?? floor : floor
     }
   }
-  return bestOf([...matches, ...best.map((each) => matchAt(gazetteer, each, unfinishedCost(key.length)))], limit)
+  return bestOf([...matches, ...best.map((each) => ({ ...matchAt(gazetteer, each, unfinishedCost(key.length)), unfinished: true }))], limit)
 }
 
 const typoCost = (typed: string, key: string, { rank, kind }: NamedPlace, nameCost: number): number | undefined => {

@@ -14,7 +14,8 @@ const HOLDER_RANK = 3.6
 const COST = { unfinished: 0.5, typo: 0.7, onlyInBounds: 1, outside: 1.8, eachMile: 0.08, reversed: 0.6 }
 /** Being where the text says is worth this much, so that a right reading beats a typo in the whole. */
 const BONUS = 1
-const FURTHEST_MILES = 25
+/** "Warwick University" is not the University station of the next city. */
+const FURTHEST_MILES = { inOrder: 25, reversed: 2 }
 const QUALIFIER_WORDS = 5
 const NAME_WORDS = 6
 
@@ -46,7 +47,7 @@ const readQualifiers = (gazetteer: Gazetteer, words: string[], mayBeUnfinished: 
   return undefined
 }
 
-const costOfBeingIn = ({ place, position, exact }: Match, { bounds, cost, named }: Holder): number => {
+const costOfBeingIn = ({ place, position, exact }: Match, { bounds, cost, named }: Holder, reversed: boolean): number => {
   if (named && (named.position === position || place.within.includes(named.position))) {
     return cost
   }
@@ -58,7 +59,7 @@ const costOfBeingIn = ({ place, position, exact }: Match, { bounds, cost, named 
     return named ? COST.onlyInBounds : 0
   }
   const miles = exact ? milesOutside(place, bounds) : Infinity
-  return miles > FURTHEST_MILES ? Infinity : COST.outside + miles * COST.eachMile
+  return miles > (reversed && named ? FURTHEST_MILES.reversed : FURTHEST_MILES.inOrder) ? Infinity : COST.outside + miles * COST.eachMile
 }
 
 const isPlainlyInside = ({ score, place }: Match): boolean => score > place.rank - BONUS / 2
@@ -70,7 +71,11 @@ const matchWithin = (gazetteer: Gazetteer, name: string[], where: string[], reve
   }
   const key = name.join('')
   const placed = (matches: Match[]): Match[] => matches.flatMap((match) => {
-    const cost = qualifiers.reduce((total, holders) => total + Math.min(...holders.map((holder) => costOfBeingIn(match, holder))), reversed ? COST.reversed : 0)
+    // "Camden Town station" is not Camden's "Town station", as in Kentish Town.
+    if (reversed && match.laterWord) {
+      return []
+    }
+    const cost = qualifiers.reduce((total, holders) => total + Math.min(...holders.map((holder) => costOfBeingIn(match, holder, reversed))), reversed ? COST.reversed : 0)
     return cost === Infinity ? [] : { ...match, score: match.score + BONUS - 2 * cost }
   })
   const whole = placed(matchWhole(gazetteer, key))

@@ -3,9 +3,11 @@ import { placeWords } from '@/lang/places'
 import { toPlace, type Gazetteer } from '../format'
 import { milesAcrossHalf } from '../ground'
 import { keyOf, wordsOf } from '../spelling'
+import { isAllFiller, withoutFiller } from './filler'
 import { bestOf, matchStart, matchTypos, matchWhole, type Match } from './matchNames'
 import { locate, suggestPostcodes } from './postcodes'
 import { matchQualified } from './qualifiers'
+import { widerName } from './widerName'
 
 const LIMIT = 10
 /** More than any name and its qualifiers have. */
@@ -13,18 +15,10 @@ const MOST_WORDS = 12
 const MOST_WORDS_WITHOUT_COMMAS = 8
 const PART_BREAK = /[,(]/
 
-/** Words that say nothing of which place is meant. */
-const BEFORE_A_NAME = /^((\w+ ){0,3}(to rent|to let|for rent|flats?|houses?|homes?|rooms?|property|properties) (in|near|around)|near|in|around|(city |town )?cent(re|er) of|central|(london |royal )?borough of|city of) /
-const AFTER_A_NAME = /( (uk|u k|gb|united kingdom|(great )?britain|(city |town )?cent(re|er)|city|town|village|area|borough))+$/
-const STATION = / ((train|railway|rail) station|stn)$/
-
 /** The rank that a place needs to be offered for the name of somewhere abroad: as its own name, or as the start of it. */
 const DESPITE_ABROAD = { exact: 3.3, unfinished: 4.3 }
 /** Beside a rightly spelt name, only a place of this rank is offered as a typo. */
 const DESPITE_EXACT = 5.3
-
-const withoutFiller = (words: string[]): string[] =>
-  words.join(' ').replace(BEFORE_A_NAME, '').replace(AFTER_A_NAME, '').replace(STATION, ' station').split(' ')
 
 const matchText = (gazetteer: Gazetteer, words: string[], nameWords?: number): Match[] => {
   const key = words.join('')
@@ -64,19 +58,24 @@ const withDistrict = (gazetteer: Gazetteer, words: string[], named: Place[]): Pl
 const namedPlaces = (gazetteer: Gazetteer, [first = [], ...others]: string[][]): Place[] => {
   const plain = withoutFiller(first)
   // "Camden Town" and "Central London" are names as they stand.
-  const name = plain.length < first.length && matchStart(gazetteer, first.join(''), 1).length > 0 ? first : plain
+  const whole = first.join('')
+  const name = plain.length < first.length && (gazetteer.abroad.has(whole) || matchStart(gazetteer, whole, 1).length > 0) ? first : plain
   const where = withoutFiller(['', ...others.flat()]).slice(1)
-  return matchText(gazetteer, [...name, ...where], where.length > 0 ? name.length : undefined).map(({ place }) => toPlace(place))
+  const matches = matchText(gazetteer, [...name, ...where], where.length > 0 ? name.length : undefined)
+  // A name that has a word after it is finished, so "Kemp Town" is not Kempston. Only cities are clipped in speech.
+  const isFinished = !whole.endsWith(name.join(''))
+  return matches.filter(({ place, unfinished }) => !isFinished || !unfinished || (place.kind === 'city' && keyOf(place.name).startsWith(name.join('')))).map(({ place }) => toPlace(place))
 }
 
-/** For a street, or somewhere too small to be known, followed by a place that is. */
+/** For a street, or somewhere too small to be known, given with a place that is. */
 const widerPlace = (gazetteer: Gazetteer, text: string, parts: string[][]): Place[] => {
   const [name = [], ...rest] = parts
   if (gazetteer.abroad.has(name.join(''))) {
     return []
   }
   const known = rest.findIndex((part) => matchWhole(gazetteer, part.join('')).some(({ exact }) => exact))
-  const [wider] = known < 0 ? [] : namedPlaces(gazetteer, rest.slice(known))
+  const inName = widerName(gazetteer, withoutFiller(name))
+  const [wider] = [...inName ? namedPlaces(gazetteer, [inName, ...rest]) : [], ...known < 0 ? [] : namedPlaces(gazetteer, rest.slice(known))]
   return wider ? [{ ...wider, note: placeWords('unknownName', { typed: text.split(PART_BREAK)[0]?.trim() ?? '', wider: wider.label }) }] : []
 }
 
@@ -84,7 +83,7 @@ const widerPlace = (gazetteer: Gazetteer, text: string, parts: string[][]): Plac
 export const suggest = (gazetteer: Gazetteer, text: string): Place[] => {
   const parts = text.split(PART_BREAK).map(wordsOf).filter((words) => words.length > 0)
   const words = parts.flat()
-  if (words.length === 0) {
+  if (isAllFiller(words)) {
     return []
   }
   const plain = withoutFiller(words)

@@ -60,7 +60,8 @@ const readNodes = (bytes: Buffer): Map<number, Node> => {
 /** Names that only a council uses, such as two parishes joined into one. */
 const OFFICIALESE = /[,(]| (and|with|cum) | (Without|Within|Rural|Urban)$/i
 
-const MISTYPED = /[A-Z]{2}| [a-z]+$/
+/** Slips, and notes such as "(historical)". */
+const MISTYPED = /[A-Z]{2}| [a-z]+$|[\d(]/
 
 /** A district has no outline here, so it takes this many of its parishes and villages to say how far it reaches. */
 const CHILDREN_FOR_BOUNDS = 5

@@ -1,0 +1,19 @@
+// Finds a known place in the name of an unknown one, where no comma says which words are which.
+import type { Gazetteer, NamedPlace } from '../format'
+import { matchWhole } from './matchNames'
+
+/** Smaller places share their names with too many ordinary words. */
+const LEAST_RANK = 4.2
+
+/** After a name, only these mark a part of it. "Oxford Street" and "Birmingham Alabama" are elsewhere. */
+const PART_OF_A_PLACE = /^((north|south|east|west)(side)?|end|central|common|broadway|station|uni|university|college|campus|general|royal|hospital|infirmary|airport|docks?|marina|quays?|harbour|seafront)$/
+
+/** The words that name the wider place in "Earlsdon Coventry", "North Leeds" or "Clapham Common". */
+export const widerName = (gazetteer: Gazetteer, words: string[]): string[] | undefined => {
+  const names = (fits: (place: NamedPlace) => boolean) => (run: string[]): boolean =>
+    matchWhole(gazetteer, run.join('')).some(({ exact, place }) => exact && place.rank >= LEAST_RANK && fits(place))
+  const cuts = words.map((_word, at) => at).slice(1)
+  const endings = cuts.filter((at) => !gazetteer.abroad.has(words.slice(0, at).join(''))).map((at) => words.slice(at))
+  const starts = cuts.filter((at) => words.slice(-at).every((word) => PART_OF_A_PLACE.test(word))).map((at) => words.slice(0, -at))
+  return starts.find(names(() => true)) ?? endings.find(names(({ kind }) => kind === 'city' || kind === 'town'))
+}
