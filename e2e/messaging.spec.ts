@@ -91,6 +91,10 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
 
   test(`Acceptance check 9: a blocked landlord's replies do not appear, and the input offers Unblock, ${where}`, async ({ device, server }) => {
     const { page, reply } = await inConversation({ device, server }, { options: { colorScheme: 'dark' } })
+    await button(page, 'Conversation options').press('Enter')
+    await expect(page.getByRole('menuitem', { name: 'Report conversation' })).toBeFocused()
+    await page.keyboard.press('Escape')
+    await expect(page.getByRole('menu')).toHaveCount(0)
     await choose(page, 'Report conversation')
     await page.getByRole('radio', { name: 'Offensive' }).click()
     await button(page, 'Submit').click()

@@ -66,6 +66,13 @@ test('the app\'s web build does not borrow the website\'s session', async ({ sit
   await inspect(site, 'app-wide-shortlist-empty')
 })
 
+test('someone who is signed in is not asked again by a link to sign-in', async ({ app, server }) => {
+  await signInToApp(app, server)
+  await app.goto('/app/sign-in')
+  await expect(app.getByRole('tab', { name: 'Shortlist' })).toBeVisible()
+  await expect(app.getByRole('textbox', { name: 'Email address' })).toHaveCount(0)
+})
+
 test('an expired token is refreshed unseen', async ({ app, server }) => {
   await signInToApp(app, server)
   const expired = { status: 401, json: { code: 'token_expired', message: 'Expired' } }

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import * as Notifications from 'expo-notifications'
-import { DeviceEventEmitter, Linking } from 'react-native'
+import { BackHandler, DeviceEventEmitter, Linking } from 'react-native'
 import { createFakeSockets } from '@latchkey/client/messaging/fakeSocket'
 import { NotificationsOff } from '@/components/messaging/NotificationsOff'
 import { Providers } from '@/components/Providers'
@@ -90,6 +90,22 @@ test('the keyboard takes the room of the home, and never of the input', async ()
   await act(async () => ['keyboardWillShow', 'keyboardDidShow'].forEach((name) => DeviceEventEmitter.emit(name, event)))
   expect(screen.queryByText('47 Alder Road, LS6 2QT')).toBeNull()
   expect(screen.getByLabelText('Message')).toBeOnTheScreen()
+})
+
+test('Back closes the conversation\'s menu', async () => {
+  await start('Conversation', { params: { id: ID } })
+  await screen.findByText('47 Alder Road, LS6 2QT')
+  const listen = jest.spyOn(BackHandler, 'addEventListener')
+  press('Conversation options')
+  expect(screen.getByText('Block user')).toBeOnTheScreen()
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true))
+  expect(screen.queryByText('Block user')).toBeNull()
+})
+
+test('a message is measured as the server measures it, with an emoji as one character', async () => {
+  await start('Conversation', { params: { id: ID } })
+  fireEvent.changeText(await screen.findByLabelText('Message'), '🏠'.repeat(2_001))
+  expect(screen.getByText(/This is 1 over/)).toBeOnTheScreen()
 })
 
 describe('push', () => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import { ActivityIndicator, Text } from 'react-native-paper'
 import { common } from '@latchkey/client/lang/common'
 import { signInWords } from '@latchkey/client/lang/signIn'
+import { useUser } from '@latchkey/client/session/session'
 import { closeSignIn } from '@latchkey/client/session/signInGate'
 import { useSignIn } from '@latchkey/client/session/useSignIn'
 import { Button } from '@/components/Button'
@@ -16,7 +17,14 @@ import { GUTTER, RADIUS, useColours } from '@/theme'
 
 export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>): ReactElement => {
   const colours = useColours()
-  const flow = useSignIn({ onSignedIn: navigation.goBack })
+  const flow = useSignIn()
+  // Also for someone who was signed in already, and came by a link.
+  const signedIn = useUser() !== null
+  useEffect(() => {
+    if (signedIn) {
+      navigation.goBack()
+    }
+  }, [signedIn, navigation])
   // However the screen is left, the action that asked for it then completes or is dropped.
   useEffect(() => closeSignIn, [])
 

@@ -1,7 +1,7 @@
 import type { WebSocket, WebSocketServer } from 'ws'
 
 /** Under the minute after which proxies drop a quiet connection. */
-export const HEARTBEAT_MS = 25_000
+const HEARTBEAT_MS = 25_000
 
 /** Pings every socket, and drops one that has not answered by the next beat. One timer serves them all. */
 export const startHeartbeat = (sockets: WebSocketServer, everyMs: number = HEARTBEAT_MS): (() => void) => {

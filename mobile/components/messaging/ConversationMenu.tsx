@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useLayoutEffect, useState, type ReactElement } from 'react'
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { conversationWords as words } from '@latchkey/client/messaging/words'
@@ -8,6 +8,7 @@ import type { Conversation } from '@latchkey/contract/schemas/messaging'
 import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { ReportSheet } from '@/components/ReportSheet'
 import { RoundButton } from '@/components/RoundButton'
+import { holdMenuKeys } from '@/platform/menuKeys'
 import { GUTTER, RADIUS, useColours } from '@/theme'
 
 type Showing = 'menu' | 'report' | 'block' | undefined
@@ -19,6 +20,7 @@ export const ConversationMenu = ({ conversation: { id, otherParty, blockedByMe, 
   const block = useBlock()
   const [showing, setShowing] = useState<Showing>()
   const close = (): void => setShowing(undefined)
+  useEffect(() => showing === 'menu' ? holdMenuKeys(() => setShowing(undefined)) : undefined, [showing])
   useLayoutEffect(() => {
     navigation.setOptions({
       title: otherParty.displayName,
