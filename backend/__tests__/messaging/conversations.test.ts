@@ -183,4 +183,6 @@ test('of accounts that register one push token at the same instant, one keeps it
     await Promise.all(users.map((user) => user.put('/me/push-token', { token }).expect(204)))
     expect(await User.countDocuments({ pushTokens: token })).toBe(1)
   }
+  const { queryPlanner } = await User.collection.find({ pushTokens: 'first' }).explain()
+  expect(JSON.stringify(queryPlanner.winningPlan)).toContain('onePushTokenOwner')
 })
