@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { jest } from '@jest/globals'
 import { Listing } from '@/models/Listing'
+import { Suspension } from '@/models/Suspension'
 import { maskForModerators } from '@/services/moderation/masking'
 import { addModerator } from '@/services/moderation/moderators'
 import { mailSettled } from '../support/alerts'
@@ -68,6 +70,7 @@ test('hiding takes effect at once, tells the owner, settles the report, is logge
   expect(mail.html).toContain('&lt;i&gt;Scam&lt;/i&gt;')
   expect(mail.html).not.toContain('<b>')
   expect(mail.text).not.toMatch(ADDRESS)
+  expect(mail.text).toContain(`${server.url}/homes/${home.id}`)
 
   await moderator.post(`/admin/listings/${home.id}/restore`, { reason: 'A mistake.' }).expect(204)
   expect(await isFound(home)).toBe(true)
@@ -121,6 +124,37 @@ test('someone who closes their account can still be suspended, and comes back su
   await again.get('/alerts').expect(200)
 })
 
+test.each([['suspend', 'suspended'], ['reinstate', 'active']])('to %s someone in the middle of their first sign-in reaches the new account', async (action, status) => {
+  const { landlord, renter, home } = await scene()
+  const reportId = await report(renter, 'listing', home.id)
+  await landlord.delete('/account').expect(204)
+  const { ref } = (await read(`/admin/reports/${reportId}`)).subject
+  if (action === 'reinstate') {
+    await moderator.post(`/admin/accounts/${ref}/suspend`, { reason }).expect(204)
+  }
+
+  // The sign-in stops once it has read the email's standing, until the action has either finished or had to start again.
+  let acting
+  let attempts = 0
+  let finished = false
+  const { find, findById } = Suspension
+  const spies = [
+    jest.spyOn(Suspension, 'find').mockImplementation((...args) => (attempts += 1) && find.apply(Suspension, args)),
+    jest.spyOn(Suspension, 'findById').mockImplementationOnce((key) => ({
+      lean: async () => {
+        const standing = await findById.call(Suspension, key).lean()
+        acting = moderator.post(`/admin/accounts/${ref}/${action}`, { reason }).expect(204).then(() => finished = true)
+        await eventually(() => expect(finished || attempts > 1).toBe(true))
+        return standing
+      },
+    })),
+  ]
+  const again = await server.signIn({ email: landlord.email })
+  expect(await acting).toBe(true)
+  spies.forEach((spy) => spy.mockRestore())
+  expect((await again.get('/me')).body.status).toBe(status)
+})
+
 test('the reporter sees each change of status, and settling needs a reason', async () => {
   const { landlord, renter, home } = await scene()
   const id = await report(renter, 'listing', home.id)
@@ -130,6 +164,9 @@ test('the reporter sees each change of status, and settling needs a reason', asy
   expect(await statusSeenBy(renter)).toBe('reviewing')
   await moderator.patch(`/admin/reports/${id}`, { status: 'dismissed' }).expect(400)
   await moderator.patch(`/admin/reports/${id}`, { status: 'dismissed', reason }).expect(204)
+  for (const status of ['reviewing', 'actioned', 'dismissed']) {
+    expect((await moderator.patch(`/admin/reports/${id}`, { status, reason }).expect(409)).body.message).toBe('This report is already marked “Dismissed”.')
+  }
   expect((await read('/admin/reports?status=dismissed')).items.map((row) => row.id)).toEqual([id])
 
   const second = await report(renter, 'listing', home.id)
@@ -156,13 +193,13 @@ test('a conversation is read only through its report, and never shows the addres
   const { landlord, renter, home } = await scene({ description: 'Find us at 47 Alder Road, LS6 2QT.' })
   const { body: { id } } = await enquire(renter, home).expect(200)
   await say(landlord, id, 'Come to 47 Alder Road, ls62qt. Send £500 first.')
-  await say(renter, id, 'Is alder road the one with no. 47 on the bins?')
+  await say(renter, id, 'Is alder road the one with no. 47 on the bins? I know Alder well.')
   await renter.post('/blocks', { userId: landlord.id })
   await say(landlord, id, 'Pay now')
   await moderator.get(`/admin/reports/${await report(renter, 'listing', home.id)}/messages`).expect(404)
   await moderator.get(`/conversations/${id}/messages`).expect(404)
 
-  const reportId = await report(renter, 'conversation', id, 'I went to 47 Alder Road and nobody came.')
+  const reportId = await report(renter, 'conversation', id, 'I went to 47 Alder Road and nobody on Alder knew him.')
   const seen = async () => {
     const [file, { items }] = [await read(`/admin/reports/${reportId}`), await read(`/admin/reports/${reportId}/messages`)]
     expect([file.details, file.home?.listing.description, ...items.map(({ body }) => body)].join('\n')).not.toMatch(ADDRESS)
@@ -180,13 +217,28 @@ test('a conversation is read only through its report, and never shows the addres
   expect(await seen()).toHaveLength(4)
 })
 
+test('a conversation first reported after its landlord has left hides the street too, and the renter still reads what was written', async () => {
+  const { landlord, renter, home } = await scene()
+  const { body: { id } } = await enquire(renter, home).expect(200)
+  await say(landlord, id, 'Meet me on Alder with £500.')
+  await landlord.delete('/account').expect(204)
+  await eventually(async () => expect((await Listing.findById(home.id).lean()).addressFull).toBeFalsy())
+  const { items } = await read(`/admin/reports/${await report(renter, 'conversation', id)}/messages`)
+  expect(items.map(({ body }) => body)).toContain('Meet me on [hidden] with £500.')
+  const { text } = await renter.get(`/conversations/${id}/messages`).expect(200)
+  expect(text).toContain('Meet me on Alder with £500.')
+  expect(text).not.toContain('[hidden]')
+})
+
 test.each([
   ['My other flat is 12b Upper Mill Lane, M1 4AB.', 'My other flat is [hidden].'],
   ['try 9, station rd instead', 'try [hidden] instead'],
   ['It is Rose Cottage, past the church', 'It is [hidden], past the church'],
+  ['Come to Alder, by the shop', 'Come to [hidden], by the shop'],
+  ['alder is quiet, for Leeds', '[hidden] is quiet, for Leeds'],
   ['Wire £1,300 by the end of the day', 'Wire £1,300 by the end of the day'],
   ['It is close to the main road', 'It is close to the main road'],
-])('other addresses are masked by their shape: %s', (text, masked) => {
+])('a bare street name is masked, and other addresses by their shape: %s', (text, masked) => {
   expect(maskForModerators([text], { addressFull: '47 Alder Road, Leeds', postcode: 'LS6 2QT' })).toEqual([masked])
 })
 

@@ -11,9 +11,12 @@ export const moderationWords = defineWords({
   alreadySuspended: 'This person is already suspended.',
   notSuspended: 'This person is not suspended.',
   notMarked: 'This person is not marked.',
+  reportMoved: 'This report is already marked “%{status}”.',
   reportedAgain: 'The same person has reported this again, and that report is still open.',
 
   reason: 'The reason given: %{reason}',
+  openListing: 'See your listing',
+  openAccount: 'Go to your account',
   hideListingSubject: 'Your listing has been hidden',
   hideListing: 'A moderator has hidden “%{title}”. Renters can no longer find it or enquire about it, and only a moderator can restore it.',
   restoreListingSubject: 'Your listing has been restored',

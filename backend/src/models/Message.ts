@@ -13,6 +13,8 @@ export interface StoredMessage extends EnquiryDetails {
   audience: Types.ObjectId[]
   kind: MessageKind
   body: string
+  /** What moderators read in its place, once the address that it mentions has been erased. */
+  maskedBody?: string
   clientId: string
   /** Rises strictly within a conversation, in the order of committing. */
   sentAt: Date
@@ -25,6 +27,7 @@ const schema = new Schema<StoredMessage>({
   audience: [userRef],
   kind: { type: String, enum: MESSAGE_KINDS, required: true },
   body: { type: String, required: true },
+  maskedBody: String,
   answers: { type: [new Schema<Answer>({ questionId: String, question: String, value: String }, { ...PLAIN, _id: false })], default: undefined },
   moveIn: String,
   householdSize: Number,

@@ -22,6 +22,8 @@ export interface StoredReport {
   subjectKey?: string
   reason: ReportReason
   details: string
+  /** What moderators read in their place, once the address that they mention has been erased. */
+  maskedDetails?: string
   status: ReportStatus
   createdAt: Date
   /** When it was actioned or dismissed. Absent while it is unsettled. */
@@ -41,6 +43,7 @@ const schema = new Schema<StoredReport>({
   subjectKey: String,
   reason: { type: String, enum: REPORT_REASONS, required: true },
   details: { type: String, default: '' },
+  maskedDetails: String,
   status: { type: String, enum: REPORT_STATUSES, default: 'open' },
   createdAt: timeNow,
   settledAt: Date,

@@ -10,6 +10,8 @@ export interface StoredSignInCode {
   lockedUntil?: Date
   /** The verdict on the latest try, which is judged inside the database. */
   accepted?: boolean
+  /** Counted only so that transactions take turns: see `holdStanding`. */
+  writes?: number
   expiresAt: Date
 }
 
@@ -20,5 +22,6 @@ export const SignInCode = model('SignInCode', new Schema<StoredSignInCode>({
   wrongTries: Number,
   lockedUntil: Date,
   accepted: Boolean,
+  writes: Number,
   expiresAt: expiry,
 }, PLAIN), 'signInCodes')

@@ -1,20 +1,23 @@
 import { settings } from '@/config/settings'
 import { emailKeyOf } from '@/database/secret'
+import { inTransaction } from '@/database/transaction'
 import { notFound } from '@/errors'
 import { signInWords } from '@/lang/signIn'
 import { Suspension } from '@/models/Suspension'
 import { User, type StoredUser } from '@/models/User'
+import { holdStanding } from '@/services/moderation/holdStanding'
 import type { Caller } from './caller'
 import { startSession } from './sessions'
 import { redeemCode } from './signInCodes'
 
 /** The account for an email, made if there is none. A suspension of that email carries over to a new account. */
-export const accountFor = async (email: string): Promise<StoredUser> => {
+export const accountFor = (email: string): Promise<StoredUser> => inTransaction(async () => {
   const emailKey = emailKeyOf(email)
+  await holdStanding(emailKey)
   const suspension = await Suspension.findById(emailKey).lean()
   const standing = suspension ? { status: 'suspended', suspensionReason: suspension.reason } : { status: 'active' }
   return User.findOneAndUpdate({ email }, { $setOnInsert: { emailKey, ...standing } }, { upsert: true, returnDocument: 'after' }).lean().orFail()
-}
+})
 
 interface Attempt { email: string, code: string, existingOnly?: boolean }
 

@@ -27,6 +27,7 @@ import { selfView } from '@/services/accounts/userViews'
 import { alertView } from '@/services/alerts/savedSearches'
 import { eraseEnquiryDetailsOf } from '@/services/messaging/ending'
 import { withUser } from '@/services/messaging/seats'
+import { keepMaskedCopies } from '@/services/moderation/maskedCopies'
 import { erasePhotosOf } from '@/services/photos/photos'
 import { ownerView } from '@/services/privacy/views'
 import { blockViews } from '@/services/safety/blocks'
@@ -123,7 +124,7 @@ export const RULES: ClosingRule[] = [
   },
   {
     model: Listing,
-    erase: ({ _id }) => blankListings(_id),
+    erase: ({ _id }) => keepMaskedCopies(_id).then(() => blankListings(_id)),
     counts: {
       liveListings: (ownerId) => Listing.countDocuments({ ownerId, status: 'live' }),
       otherListings: (ownerId) => Listing.countDocuments({ ownerId, status: { $ne: 'live' } }),

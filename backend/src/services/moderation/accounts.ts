@@ -19,6 +19,7 @@ import { withOwners } from '@/services/listings/homes'
 import { moderatorView } from '@/services/privacy/views'
 import { refreshSearch } from '@/services/search'
 import { act } from './act'
+import { holdStanding } from './holdStanding'
 import { followLead, leadOfRef, partyView, type Lead, type Person } from './people'
 
 type AccountFileView = z.input<typeof accountFileSchema>
@@ -65,6 +66,7 @@ const changeStanding = (action: 'suspend' | 'reinstate', change: (person: Person
   async (caller: Caller, ref: string, input: Action): Promise<void> => {
     const { subject } = await act(caller, action, input, async () => {
       const person = await findPerson(leadOfRef(ref))
+      await holdStanding(person.key)
       await change(person, input.reason)
       return { subject: person }
     })

@@ -1,9 +1,11 @@
 import type { Types } from 'mongoose'
+import { homePath } from '@latchkey/contract/product'
 import type { AuditAction } from '@latchkey/contract/rules/moderation'
 import type { Action } from '@latchkey/contract/schemas/moderation'
+import { publicUrl } from '@/config/settings'
 import { badInput, forbidden } from '@/errors'
 import { moderationWords } from '@/lang/moderation'
-import { layOut, paragraph } from '@/mail/layout'
+import { button, layOut, paragraph } from '@/mail/layout'
 import { queueMail } from '@/mail/queue'
 import { Report } from '@/models/Report'
 import { admit, type Caller } from '@/services/accounts/caller'
@@ -32,11 +34,12 @@ const settleReport = async (reportId: string, { subject, listingId }: Outcome): 
   return report._id
 }
 
-const notify = async (to: string, action: AuditAction, reason: string, title: string = ''): Promise<void> => {
+const notify = async (to: string, action: AuditAction, reason: string, { listingId, title = '' }: Outcome): Promise<void> => {
   const notice = NOTICES.find((each) => each === action)
   if (notice) {
     const subject = moderationWords(`${notice}Subject`)
-    await queueMail([{ to, subject, ...layOut(subject, [paragraph(moderationWords(notice, { title })), paragraph(moderationWords('reason', { reason }))]) }])
+    const link = listingId ? button(moderationWords('openListing'), publicUrl() + homePath(String(listingId))) : button(moderationWords('openAccount'), `${publicUrl()}/account`)
+    await queueMail([{ to, subject, ...layOut(subject, [paragraph(moderationWords(notice, { title })), paragraph(moderationWords('reason', { reason })), link]) }])
   }
 }
 
@@ -45,11 +48,11 @@ export const act = (caller: Caller, action: AuditAction, { reason, reportId }: A
   writeAs(caller.user._id, async (user) => {
     admit('moderator', { ...caller, user })
     const outcome = await work()
-    const { subject, listingId, title } = outcome
+    const { subject, listingId } = outcome
     refuseOwnCase(caller, subject)
     const recipient = subject?.user && await holdOpen(subject.user._id)
     if (recipient) {
-      await notify(recipient.email, action, reason, title)
+      await notify(recipient.email, action, reason, outcome)
     }
     await recordDeed({ action, reason, moderatorId: user._id, subject, listingId, reportId: reportId ? await settleReport(reportId, outcome) : outcome.reportId })
     return outcome

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 import type * as z from 'zod'
 import type { ReportStatus } from '@latchkey/contract/choices'
+import { reportStatusLabel } from '@latchkey/contract/lang/reportLabels'
 import { isSettled, REPORT_ACTIONS } from '@latchkey/contract/rules/moderation'
 import type { Page, PageQuery } from '@latchkey/contract/schemas/common'
 import type { ReportChange, reportedMessageSchema, reportFileSchema, reportRowSchema } from '@latchkey/contract/schemas/moderation'
@@ -40,7 +41,7 @@ export const listReportQueue = async ({ status, cursor, limit }: PageQuery & { s
 export const readReportFile = async (caller: Caller, id: string): Promise<z.input<typeof reportFileSchema>> => {
   const { report, subject } = await openReport(caller, id)
   const [home, reporter] = await Promise.all([loadHome(report.listingId), followLead({ id: report.reporterId })])
-  const [details = ''] = maskForModerators([report.details], home?.listing)
+  const [details = ''] = maskForModerators([report.maskedDetails ?? report.details], home?.listing)
   return {
     ...rowOf(report, home),
     details,
@@ -65,7 +66,7 @@ export const readReportedMessages = async (caller: Caller, id: string, { cursor,
   ])
   const { items, nextCursor } = toPage(rows, 'sentAt', limit)
   // Masked in reading order, so that an address spread over two messages is found too.
-  const bodies = maskForModerators(items.map(({ body }) => body).reverse(), home?.listing).reverse()
+  const bodies = maskForModerators(items.map(({ body, maskedBody }) => maskedBody ?? body).reverse(), home?.listing).reverse()
   return {
     items: items.map(({ _id, senderId, audience, kind, answers = [], sentAt }, index) => ({
       id: String(_id),
@@ -85,7 +86,11 @@ export const readReportedMessages = async (caller: Caller, id: string, { cursor,
 
 export const changeReport = async (caller: Caller, id: string, { status, reason }: ReportChange): Promise<void> => {
   await act(caller, REPORT_ACTIONS[status], { reason }, async () => {
-    const { report: { _id, targetId, reporterId, listingId }, subject } = await openReport(caller, id)
+    const { report: { _id, targetId, reporterId, listingId, status: current }, subject } = await openReport(caller, id)
+    // A settled report can only be reopened, so that a page left open cannot overturn a colleague's decision.
+    if (status === current || (isSettled(current) && status !== 'open')) {
+      throw conflict('report_moved', moderationWords('reportMoved', { status: reportStatusLabel(current) }))
+    }
     if (!isSettled(status) && reporterId && await Report.exists({ targetId, reporterId, status: { $in: UNSETTLED }, _id: { $ne: _id } })) {
       throw conflict('reported_again', moderationWords('reportedAgain'))
     }
