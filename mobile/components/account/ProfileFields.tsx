@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import { Switch, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 import { useNameForm, usePreference, type PreferenceName } from '@latchkey/client/account/useProfile'
 import { accountWords } from '@latchkey/client/account/words'
 import { LIMITS } from '@latchkey/contract/limits'
@@ -8,6 +8,7 @@ import type { User } from '@latchkey/contract/schemas/users'
 import { Button } from '@/components/Button'
 import { ErrorText } from '@/components/ErrorText'
 import { Field } from '@/components/Field'
+import { Switch } from '@/components/Switch'
 import { TOUCH_TARGET } from '@/theme'
 import { Hint } from './Panel'
 
@@ -34,15 +35,14 @@ export const NameField = ({ user }: { user: User }): ReactElement => {
 
 export const PreferenceSwitch = ({ user, name }: { user: User, name: PreferenceName }): ReactElement => {
   const { label, hint, on, error, set } = usePreference(user, name)
-  // The whole row takes a thumb. Screen readers and keyboards go straight to the switch.
+  // The whole row takes a thumb.
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => set(!on)} style={styles.row}>
       <View style={styles.words}>
         <Text variant="titleMedium">{label}</Text>
         {error ? <ErrorText>{error}</ErrorText> : <Hint>{hint}</Hint>}
       </View>
-      {/* In a browser, a click on the switch would otherwise reach the row as well. */}
-      <Pressable accessible={false} tabIndex={-1}><Switch accessibilityLabel={label} value={on} onValueChange={set} /></Pressable>
+      <Switch label={label} on={on} onChange={set} />
     </Pressable>
   )
 }
