@@ -49,7 +49,7 @@ describe('a home\'s page', () => {
 })
 
 describe('the share preview', () => {
-  const PAGE = '<html><head><title>General</title><meta name="description" content="General"></head><body></body></html>'
+  const PAGE = '<html><head><title>General</title><meta name="description" content="General"></head><body><div id="first-photo"></div></body></html>'
 
   test('has the title, rent, area and photo, and keeps the landlord\'s words as text', async () => {
     const { id, photos, approxArea } = await publishHome(owner, { title: '"><script>$& at 47 Alder Road' })
@@ -57,6 +57,7 @@ describe('the share preview', () => {
     expect(page).toContain('<meta property="og:title" content="&quot;&gt;&lt;script&gt;$&amp; at [hidden]">')
     expect(page).toContain(`<meta property="og:description" content="£1,300 a month in ${approxArea}.`)
     expect(page).toContain(`<meta property="og:image" content="${server.url}${photos[0].url}">`)
+    expect(page).toContain(`<div id="first-photo"><img srcset="${photos[0].url}?size=card 800w`)
     expect(page).not.toContain('General')
   })
 

@@ -20,11 +20,12 @@ const words = defineWords({
 
 const money = (decimals: number): Intl.NumberFormat =>
   new Intl.NumberFormat('en-GB', { style: 'currency', currency: 'GBP', minimumFractionDigits: decimals, maximumFractionDigits: decimals })
-const pounds = money(0)
-const poundsAndPence = money(2)
+// Made on first use, since the first of them loads the locale's data, which would slow every start.
+let pounds: Intl.NumberFormat | undefined
+let poundsAndPence: Intl.NumberFormat | undefined
 
 /** "£1,300", or "£1,153.84" where there are pence. */
-export const formatMoney = (pence: number): string => (pence % 100 === 0 ? pounds : poundsAndPence).format(pence / 100)
+export const formatMoney = (pence: number): string => (pence % 100 === 0 ? pounds ??= money(0) : poundsAndPence ??= money(2)).format(pence / 100)
 
 export const formatMonthlyRent = (pence: number): string => words('perMonth', { money: formatMoney(pence) })
 
