@@ -14,15 +14,19 @@ interface SearchAddress {
 
 const pathOf = (terms: SearchTerms, onMap: boolean): string => searchPath(terms) + (onMap ? '&view=map' : '')
 
+const termsOf = (query: string): SearchTerms => parseSearchParams(Object.fromEntries(new URLSearchParams(query)))
+
 /** The search in the address bar, which is its only home: each change is a new address to share, reload and go back to. */
 export const useSearchAddress = (): SearchAddress => {
   const { search: query } = useLocation()
   const navigate = useNavigate()
-  const terms = useMemo(() => parseSearchParams(Object.fromEntries(new URLSearchParams(query))), [query])
+  const terms = useMemo(() => termsOf(query), [query])
   const onMap = new URLSearchParams(query).get('view') === 'map'
   const refine: Refine = (change) => {
-    const path = pathOf({ ...terms, ...change }, onMap)
-    void navigate(path, { replace: path === pathOf(terms, onMap) })
+    // The address is ahead of the page while the last change is still being drawn.
+    const latest = termsOf(window.location.search)
+    const path = pathOf({ ...latest, ...change }, onMap)
+    void navigate(path, { replace: path === pathOf(latest, onMap) })
   }
   return { terms, refine, onMap, otherView: pathOf(terms, !onMap) }
 }
