@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, TextInput } from 'react-native-paper'
 import { BED_CHOICES, BED_FIELDS, RENT_FIELDS, TOGGLES, toggleType } from '@latchkey/client/search/filterDraft'
 import type { FilterForm } from '@latchkey/client/search/useFilterForm'
@@ -13,15 +13,19 @@ import { Field } from '../Field'
 import { Switch } from '../Switch'
 import { Chip, ChipRow } from './Chip'
 
+/** Room for "£20,000" at the usual text size. Larger text puts the two rents one above the other. */
+const RENT_WIDTH = 120
+
 /** Every filter, for the sheet and for an alert. */
 export const FilterFields = ({ form: { draft, faults, change } }: { form: FilterForm }): ReactElement => {
   const colours = useColours()
+  const { fontScale } = useWindowDimensions()
   return (
     <View style={styles.fields}>
       <View style={styles.group}>
         <View style={styles.pair}>
           {RENT_FIELDS.map((field) => (
-            <View key={field} style={styles.fill}>
+            <View key={field} style={[styles.rent, { flexBasis: RENT_WIDTH * fontScale }]}>
               <Field
                 label={searchWords(field)}
                 placeholder={searchWords(field === 'minRent' ? 'noMin' : 'noMax')}
@@ -71,7 +75,8 @@ export const FilterFields = ({ form: { draft, faults, change } }: { form: Filter
 const styles = StyleSheet.create({
   fields: { gap: GUTTER },
   group: { gap: 6 },
-  pair: { flexDirection: 'row', gap: 12 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  rent: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   bed: { flexGrow: 1, paddingHorizontal: 2 },
   type: { flexGrow: 1, minWidth: '31%' },
