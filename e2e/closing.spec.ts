@@ -117,9 +117,12 @@ for (const [index, { name, where, open }] of INTERFACES.entries()) {
 
 test('a tab whose cookie another tab has used up still says that the account is closed', async ({ site, server }) => {
   const user = await server.signIn()
-  await Promise.all([site.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived')), signInToSite(site, server, user.email)])
-  await site.context().clearCookies()
+  // A silent socket, so that the news has to come by an ordinary call.
+  await site.routeWebSocket('**/ws', () => undefined)
+  await signInToSite(site, server, user.email)
   await user.delete('/account').expect(204)
+  await site.context().clearCookies()
+  await site.locator('a[href="/alerts"]').first().dispatchEvent('click')
   await expect(site.getByText('This account has been closed')).toBeVisible()
 })
 

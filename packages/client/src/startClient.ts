@@ -5,7 +5,7 @@ import { loadDevice } from './device/deviceStore'
 import { onConnectionChange } from './device/online'
 import { setPlatform, type Platform } from './platform'
 import { checkSession } from './session/checkSession'
-import { onAccountChange } from './session/session'
+import { onAccountChange, onSessionEnded } from './session/session'
 import { loadTokens } from './session/tokens'
 
 const followAccount = (_userId: string | null, previousId: string | null): void => {
@@ -26,6 +26,7 @@ export const startClient = async (platform: Platform): Promise<void> => {
   await Promise.all([loadDevice(), loadTokens()])
   startOfflineCache()
   onAccountChange(followAccount)
+  onSessionEnded(checkSession)
 
   const checkIf = (back: boolean): void => void (back && checkSession())
   onConnectionChange(checkIf)

@@ -54,4 +54,8 @@ export const leaveSession = (ending: Ending | null = null): void => {
 /** The reason to show on the signed-out notice, until it is dismissed. */
 export const useSessionEnding = (): Ending | null => useEnding((state) => state.ending)
 
+/** Calls back when a session ends by itself, with no word of why. */
+export const onSessionEnded = (listener: () => void): (() => void) =>
+  useEnding.subscribe(({ ending }) => ending === 'session_ended' && listener())
+
 export const dismissEnding = (): void => useEnding.setState({ ending: null })
