@@ -204,6 +204,7 @@ describe('the whole gazetteer', () => {
     expect(placeNamedAt('Newport', { lat: 50.7, lng: -1.29 }).label).toBe('Newport, Isle of Wight')
     expect(placeNamedAt('Leeds', { lat: 53.8, lng: -1.55 }).kind).toBe('city')
     expect(placeNamedAt('Leeds', { lat: 57, lng: -4 })).toBeUndefined()
+    expect(placeNamedAt('York', { lat: 53.8, lng: -1.55 })).toBeUndefined()
     expect(['', 'leeds', 'LS6-9ZZ', 'leeds_57.00_-4.00'].map(placeById)).toEqual([undefined, undefined, undefined, undefined])
   })
 

@@ -20,7 +20,9 @@ export const findById = (gazetteer: Gazetteer, id: string): Place | undefined =>
 }
 
 export const findByNameAt = (gazetteer: Gazetteer, name: string, point: Point): Place | undefined => {
-  const suggested = suggest(gazetteer, name).filter(({ bounds }) => milesOutside(point, bounds) <= DRIFT_MILES)
+  const suggested = suggest(gazetteer, name)
+  const isThere = ({ bounds }: Place): boolean => milesOutside(point, bounds) <= DRIFT_MILES
   const named = namedAt(gazetteer, name.split(',')[0] ?? '', point)
-  return suggested.find(({ label }) => label === name) ?? (named ? toPlace(named) : suggested[0])
+  // A lesser suggestion is another name that starts alike: York at Leeds is not Yorkshire.
+  return suggested.find((place) => place.label === name && isThere(place)) ?? (named ? toPlace(named) : suggested.slice(0, 1).find(isThere))
 }
