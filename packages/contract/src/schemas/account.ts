@@ -11,7 +11,6 @@ export const deviceSchema = z.object({
   createdAt: timeSchema,
   lastSeenAt: timeSchema,
 })
-export type Device = z.output<typeof deviceSchema>
 
 /** How many of each thing closing an account would touch. */
 export const closureSchema = z.object({

@@ -5,7 +5,6 @@ import { idSchema, prose, timeSchema } from './common'
 
 /** A block as the person who made it sees it. The blocked person is never told. */
 export const blockSchema = z.object({ blockerId: idSchema, blockedId: idSchema, displayName: z.string(), createdAt: timeSchema })
-export type Block = z.output<typeof blockSchema>
 
 export const reportInputSchema = z.object({
   targetType: z.enum(REPORT_TARGETS),
@@ -28,4 +27,3 @@ export const reportSchema = z.object({
   status: z.enum(REPORT_STATUSES),
   createdAt: timeSchema,
 })
-export type Report = z.output<typeof reportSchema>
