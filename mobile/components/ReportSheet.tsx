@@ -5,9 +5,9 @@ import { safetyWords } from '@latchkey/client/safety/words'
 import { LIMITS } from '@latchkey/contract/limits'
 import { useColours } from '@/theme'
 import { Button } from './Button'
+import { ChoiceField } from './ChoiceField'
 import { ErrorText } from './ErrorText'
 import { Field } from './Field'
-import { ChoiceField } from './messaging/ChoiceField'
 import { Sheet } from './Sheet'
 
 const OpenSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {

@@ -4,7 +4,7 @@ import { useServer } from '../support/server'
 const server = useServer()
 const placeFor = async (q) => (await server.guest.get('/places').query({ q }).expect(200)).body.items[0]
 
-test('an alert in the spec\'s own fields is saved, listed, changed and deleted', async () => {
+test('an alert with no place id is saved, listed, changed and deleted', async () => {
   const renter = await server.signIn()
   const body = leedsAlert({ filters: { maxRent: 150_000, types: ['flat'], pets: false }, sort: 'priceAsc', frequency: 'weekly' })
   const { body: alert } = await renter.post('/alerts', body).expect(200)

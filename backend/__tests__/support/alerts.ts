@@ -4,7 +4,7 @@ import { sendInstantAlerts, sendTimedAlerts } from '@/services/alerts/runs'
 import { insertHome } from './records'
 import { eventually } from './waiting'
 
-/** The body of an alert that `storedHome` matches, in the spec's own fields. */
+/** The body of an alert that `storedHome` matches, with no place id. */
 export const leedsAlert = (fields = {}) =>
   ({ name: 'Leeds', placeLabel: 'Leeds', lat: 53.8, lng: -1.55, radiusMiles: 5, filters: {}, sort: 'newest', frequency: 'instant', active: true, ...fields })
 
