@@ -25,7 +25,10 @@ const FIRST_FILES = Object.entries({
   site: /\/src\/(?!main\.tsx)/,
 }).map(([name, test]) => ({ name, test, tags: ['$initial' as const] }))
 
-/** Runs each of those files as it arrives. Left as imports, they would all run in one long task after the last had come. */
+/**
+ * Runs each of those files as it arrives. Left as imports, they would all run in one long task after the last had come.
+ * They give way to the page's first photo, which shows without them.
+ */
 const firstFilesRunApart: Plugin = {
   name: 'first-files-run-apart',
   apply: 'build',
@@ -36,6 +39,7 @@ const firstFilesRunApart: Plugin = {
       return page.replace(entry, '')
         .replace(/<link rel="modulepreload" crossorigin href="(.+?)">/g, '<script type="module" crossorigin src="$1"></script>')
         .replace('</head>', `${entry}</head>`)
+        .replaceAll('<script ', '<script fetchpriority="low" ')
     },
   },
 }
