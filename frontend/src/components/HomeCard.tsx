@@ -42,7 +42,7 @@ const Details = ({ card }: { card: Card }): ReactElement => {
   )
 }
 
-/** A home in any list. `eager` is for those on the first screen, whose photos should not wait. */
+/** A home in any list. `eager` is for the first, whose photo should neither wait nor share the connection. */
 export const HomeCard = memo(({ home, eager }: { home: CardOrWithheld, eager?: boolean }): ReactElement => (
   <Box
     component="article"

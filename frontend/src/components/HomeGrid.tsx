@@ -5,11 +5,10 @@ import type { CardOrWithheld } from '@latchkey/contract/schemas/listingViews'
 import { CARD_PHOTO_RATIO, HomeCard } from './HomeCard'
 
 const GRID = { display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(min(100%, 20rem), 1fr))', gap: { xs: 2, md: 2.5 }, m: 0, p: 0, listStyle: 'none' }
-const ON_FIRST_SCREEN = 2
 
 export const HomeGrid = ({ homes }: { homes: CardOrWithheld[] }): ReactElement => (
   <Box component="ul" sx={GRID}>
-    {homes.map((home, index) => <li key={home.id}><HomeCard home={home} eager={index < ON_FIRST_SCREEN} /></li>)}
+    {homes.map((home, index) => <li key={home.id}><HomeCard home={home} eager={index === 0} /></li>)}
   </Box>
 )
 
