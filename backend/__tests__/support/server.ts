@@ -46,6 +46,7 @@ export const useServer = (given = {}, { schedule = false } = {}) => {
     signIn: (who?) => signInAt(server, who),
     outbox: (to?) => readOutbox(server.dataDir, to),
   }
+  const { write } = process.stdout
   let running
   let install
 
@@ -54,8 +55,8 @@ export const useServer = (given = {}, { schedule = false } = {}) => {
     applySettings(install.env)
     const stream = new Writable({ write: (line, _encoding, done) => done(void server.logs.push(String(line))) })
     logger.clear().add(new winston.transports.Stream({ stream })).add(new winston.transports.Console({ level: 'error' })).level = 'http'
-    const write = process.stdout.write.bind(process.stdout)
-    jest.spyOn(process.stdout, 'write').mockImplementation((chunk, ...rest) => String(chunk).startsWith('Mail to ') || write(chunk, ...rest))
+    // Not a Jest mock, since a test that restores its own mocks would undo it.
+    process.stdout.write = (chunk, ...rest) => String(chunk).startsWith('Mail to ') || write.call(process.stdout, chunk, ...rest)
     running = await startServer({ schedule })
     if (process.env.TEST_SHARDED) {
       await shardCollections()
@@ -66,6 +67,7 @@ export const useServer = (given = {}, { schedule = false } = {}) => {
   afterAll(async () => {
     await running?.stop()
     await install?.remove()
+    process.stdout.write = write
   })
   return server
 }
