@@ -5,8 +5,8 @@ import { Conversation } from '@/models/Conversation'
 import { Listing } from '@/models/Listing'
 import { Message } from '@/models/Message'
 import { Report } from '@/models/Report'
-import { inBatches } from '@/services/closing/batches'
-import { maskForModerators } from './masking'
+import { maskForModerators } from '@/services/moderation/masking'
+import { inBatches } from './batches'
 
 /** Homes by the id of what can be reported: the listing itself, or a conversation about it. */
 type Homes = Map<string, HomeAddress | undefined>
@@ -26,7 +26,9 @@ const copyMessages = async (homes: Homes): Promise<void> => {
     const threads = new Map<string, typeof messages>()
     for (const message of messages) {
       const id = String(message.conversationId)
-      threads.set(id, [...threads.get(id) ?? [], message])
+      const thread = threads.get(id) ?? []
+      threads.set(id, thread)
+      thread.push(message)
     }
     await Message.bulkWrite([...threads].flatMap(([id, thread]) => {
       const masked = maskForModerators(thread.map(({ body }) => body), homes.get(id))
