@@ -1,3 +1,3 @@
-import { viteConfig } from '../scripts/viteConfig'
+import { viteConfig } from '../scripts/viteConfig.ts'
 
 export default viteConfig('/admin/', 5174)

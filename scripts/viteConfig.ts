@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react'
 import type { Plugin, UserConfig } from 'vite'
-import { PRODUCT_NAME } from '../packages/contract/src/product'
+import { PRODUCT_NAME } from '../packages/contract/src/product.ts'
 
 const server = `http://127.0.0.1:${process.env.LATCHKEY_PORT ?? 4000}`
 
