@@ -40,6 +40,10 @@ const unpack = (rentPcm: number, bits: number): HomeFacts => {
 
 /** The live homes that share one rounded point, side by side in memory and in no order. */
 export class Cell implements Point {
+  /** No home here is cheaper, dearer or newer than these. A removal leaves them as they were, which is still true. */
+  leastRent = Infinity
+  mostRent = -Infinity
+  newestMs = -Infinity
   private readonly ids: string[] = []
   private readonly rows: number[] = []
 
@@ -50,6 +54,9 @@ export class Cell implements Point {
   }
 
   add(entry: Entry): void {
+    this.leastRent = Math.min(this.leastRent, entry.rentPcm)
+    this.mostRent = Math.max(this.mostRent, entry.rentPcm)
+    this.newestMs = Math.max(this.newestMs, entry.publishedMs)
     this.ids.push(entry.id)
     this.rows.push(entry.rentPcm, entry.publishedMs, pack(entry))
   }

@@ -1,6 +1,6 @@
 import type * as z from 'zod'
 import { milesBetween, withinBounds, type Point } from '@latchkey/contract/rules/geometry'
-import { inArea, matchesFilters, searchArea } from '@latchkey/contract/rules/matching'
+import { inArea, matchesFilters, searchArea, type SearchArea } from '@latchkey/contract/rules/matching'
 import { defaultRadius } from '@latchkey/contract/rules/radius'
 import type { Place } from '@latchkey/contract/schemas/places'
 import type { Pin, ReadMatchQuery, searchPageSchema, SearchQuery } from '@latchkey/contract/schemas/search'
@@ -25,13 +25,13 @@ const settle = (query: ReadMatchQuery): Criteria & { place?: Place } => {
 const pointOf = ({ listing }: Home): Point => ({ lat: listing.approxLat, lng: listing.approxLng })
 
 /** Whether the database still agrees that this home belongs at this position in these results. */
-const stillFits = (home: Home, position: Position, { origin, radius, filters, within }: Criteria): boolean => {
+const stillFits = (home: Home, position: Position, area: SearchArea, { filters, within }: Criteria): boolean => {
   const [entry, point] = [entryOf(home.listing), pointOf(home)]
   return isLive(home)
     && entry.rentPcm === position.rentPcm
     && entry.publishedMs === position.publishedMs
     && matchesFilters(entry, filters)
-    && inArea(point, searchArea(origin, radius))
+    && inArea(point, area)
     && (!within || withinBounds(point, within))
 }
 
@@ -43,24 +43,25 @@ export const findHomes = async (viewer: StoredUser | undefined, query: SearchQue
   if (limit === 0) {
     return { items: [], nextCursor: null, count: countMatches(criteria), place }
   }
+  const area = searchArea(criteria.origin, criteria.radius)
   for (let tries = 1; ; tries++) {
-    const { kept, offer } = firstAfter(sort, after, limit + 1)
-    const count = countMatches(criteria, offer)
+    const picker = firstAfter(sort, after, limit + 1)
+    const count = countMatches(criteria, picker)
     if (count === 0) {
       return { items: [], nextCursor: null, count, place, alternatives: alternativesTo(criteria) }
     }
-    const page = kept.slice(0, limit)
+    const page = picker.kept.slice(0, limit)
     const listingIds = page.map(({ id }) => id)
     const [homes, saved] = await Promise.all([readPage(listingIds), savedAmong(viewer, listingIds)])
     const items = page.flatMap((position) => {
       const home = homes.get(position.id)
-      return home && stillFits(home, position, criteria)
+      return home && stillFits(home, position, area, criteria)
         ? { ...cardView(home, { saved: saved.has(position.id) }), distanceMiles: Math.round(milesBetween(criteria.origin, pointOf(home)) * 100) / 100 }
         : []
     })
     if (items.length === page.length || tries === MOST_TRIES) {
       const last = page.at(-1)
-      return { items, nextCursor: last && kept.length > limit ? toCursor(sort, last) : null, count, place }
+      return { items, nextCursor: last && picker.kept.length > limit ? toCursor(sort, last) : null, count, place }
     }
     await refreshSearch({ listingIds })
   }

@@ -37,13 +37,20 @@ export class Grid {
     const { south, west, north, east } = area.bounds
     const [firstColumn, lastColumn] = [lineOf(west), lineOf(east)]
     const cells: Cell[] = []
+    const inside = (cell: Cell): boolean => (!within || withinBounds(cell, within)) && inArea(cell, area)
     for (let line = lineOf(south); line <= lineOf(north); line++) {
       const row = this.rows.get(line)
+      const along: Cell[] = []
       for (let column = firstColumn; row && column <= lastColumn; column++) {
         const cell = row.get(column)
-        if (cell && (!within || withinBounds(cell, within)) && inArea(cell, area)) {
-          cells.push(cell)
+        if (cell) {
+          along.push(cell)
         }
+      }
+      // A circle or a box meets a line of latitude in one stretch, so only its two ends need finding.
+      const first = along.findIndex(inside)
+      if (first >= 0) {
+        cells.push(...along.slice(first, along.findLastIndex(inside) + 1))
       }
     }
     return cells

@@ -4,7 +4,8 @@ import type { Bounds } from '@latchkey/contract/rules/geometry'
 import { searchArea, type Origin } from '@latchkey/contract/rules/matching'
 import type { Alternative, Filters, Pin } from '@latchkey/contract/schemas/search'
 import { currentGrid } from '.'
-import type { Cell, Visit } from './cell'
+import type { Cell } from './cell'
+import type { Picker } from './order'
 
 /** A search with its place and radius settled. */
 export interface Criteria { origin: Origin, radius: Radius, filters: Filters, within?: Bounds }
@@ -15,13 +16,14 @@ export const inOneShape = ({ minRent, maxRent, minBeds, maxBeds, types, furnishe
 
 const cellsOf = ({ origin, radius, within }: Criteria): Cell[] => currentGrid().cellsIn(searchArea(origin, radius), within)
 
-/** With no filter and nothing to visit, a cell's size is its count. */
-const counterFor = (filters: Filters, visit?: Visit): (cell: Cell) => number =>
-  visit || activeFilterGroups(filters).length > 0 ? (cell) => cell.match(filters, visit) : (cell) => cell.size
+/** With no filter, a cell's size is its count. */
+const counterFor = (filters: Filters): (cell: Cell) => number =>
+  activeFilterGroups(filters).length > 0 ? (cell) => cell.match(filters) : (cell) => cell.size
 
-export const countMatches = (criteria: Criteria, visit?: Visit): number => {
-  const countIn = counterFor(criteria.filters, visit)
-  return cellsOf(criteria).reduce((count, cell) => count + countIn(cell), 0)
+/** Counts the matches, offering a picker those that might get onto its page. */
+export const countMatches = (criteria: Criteria, picker?: Picker): number => {
+  const countIn = counterFor(criteria.filters)
+  return cellsOf(criteria).reduce((count, cell) => count + (picker?.wants(cell) ? cell.match(criteria.filters, picker.offer) : countIn(cell)), 0)
 }
 
 export const pinsOf = (criteria: Criteria): Pin[] => {

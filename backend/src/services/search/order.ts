@@ -1,7 +1,7 @@
 import type { Sort } from '@latchkey/contract/choices'
 import { badInput } from '@/errors'
 import { refusals } from '@/lang/refusals'
-import type { Visit } from './cell'
+import type { Cell, Visit } from './cell'
 
 /** A home's place in the results. A cursor is one of these, so homes that come and go do not shift the pages. */
 export interface Position { id: string, rentPcm: number, publishedMs: number }
@@ -20,8 +20,11 @@ export const fromCursor = (sort: Sort, cursor: string): Position => {
   return { id, rentPcm: Number(rentPcm), publishedMs: Number(publishedMs) }
 }
 
+/** A page being chosen. `wants` is false for a cell whose homes could not get onto it. */
+export interface Picker { kept: Position[], offer: Visit, wants: (cell: Cell) => boolean }
+
 /** Keeps the first `size` homes after a position, out of however many it is offered, without sorting the rest. */
-export const firstAfter = (sort: Sort, after: Position | undefined, size: number): { kept: Position[], offer: Visit } => {
+export const firstAfter = (sort: Sort, after: Position | undefined, size: number): Picker => {
   const direction = RENT_DIRECTION[sort]
   // By rent if asked, then newest first, then by id.
   const follows = (id: string, rentPcm: number, publishedMs: number, other: Position): boolean => {
@@ -42,5 +45,7 @@ export const firstAfter = (sort: Sort, after: Position | undefined, size: number
     kept.splice(size)
     last = kept[size - 1]
   }
-  return { kept, offer }
+  // The cell's best possible home, with an id that wins any tie.
+  const wants = (cell: Cell): boolean => !last || !follows('z', sort === 'priceDesc' ? cell.mostRent : cell.leastRent, cell.newestMs, last)
+  return { kept, offer, wants }
 }
