@@ -55,3 +55,12 @@ test('a home that has gone stays until it is removed, and a hidden one shows not
 test('a draft cannot be saved', async () => {
   await (await server.signIn()).put(`/shortlist/${await insertHome(landlord.id, { status: 'draft' })}`).expect(404)
 })
+
+test('requests that arrive together each see their own hearts', async () => {
+  const renters = [await server.signIn(), await server.signIn()]
+  const ids = [await insertHome(landlord.id), await insertHome(landlord.id)]
+  await Promise.all(renters.map((renter, at) => renter.put(`/shortlist/${ids[at]}`).expect(204)))
+  const asks = Array.from({ length: 40 }, (_each, index) => ({ who: index % 2, home: (index >> 1) % 2 }))
+  const replies = await Promise.all(asks.map(({ who, home }) => renters[who].get(`/listings/${ids[home]}`)))
+  expect(replies.map(({ body }) => body.saved)).toEqual(asks.map(({ who, home }) => who === home))
+})

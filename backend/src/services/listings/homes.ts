@@ -3,19 +3,18 @@ import type { ListingStatus } from '@latchkey/contract/choices'
 import { settings } from '@/config/settings'
 import { readerById } from '@/database/readerById'
 import { Listing, type StoredListing } from '@/models/Listing'
-import { User } from '@/models/User'
-import { NAMED, type Named } from '@/services/accounts/userViews'
+import { readPeople } from '@/services/accounts/readPeople'
+import type { Named } from '@/services/accounts/userViews'
 
 /** A listing with its owner, whose standing decides whether it may be shown. */
 export interface Home { listing: StoredListing, owner: Named }
 
 const readListings = readerById((ids) => Listing.find({ _id: { $in: ids } }).lean<StoredListing[]>())
-const readOwners = readerById((ids) => User.find({ _id: { $in: ids } }, NAMED).lean<Named[]>())
 
 /** Joins listings to their owners in one query. Demo homes drop out where they are not served. */
 export const withOwners = async (listings: StoredListing[]): Promise<Home[]> => {
   const served = listings.filter((listing) => settings.DEMO || !listing.demo)
-  const owners = await readOwners(served.map((listing) => listing.ownerId))
+  const owners = await readPeople(served.map((listing) => listing.ownerId))
   const ownerById = new Map(owners.map((owner) => [String(owner._id), owner]))
   return served.flatMap((listing) => {
     const owner = ownerById.get(String(listing.ownerId))

@@ -2,11 +2,13 @@ import type * as z from 'zod'
 import type { Page, PageQuery } from '@latchkey/contract/schemas/common'
 import { SIDES, type conversationSchema, type conversationSummarySchema, type Side } from '@latchkey/contract/schemas/messaging'
 import { olderThan, toPage } from '@/database/paging'
+import { readerById } from '@/database/readerById'
 import { notFound } from '@/errors'
 import { Conversation, FIELDS_OF } from '@/models/Conversation'
-import { Message } from '@/models/Message'
-import { User, type StoredUser } from '@/models/User'
-import { NAMED, personView } from '@/services/accounts/userViews'
+import { Message, type StoredMessage } from '@/models/Message'
+import type { StoredUser } from '@/models/User'
+import { readPeople } from '@/services/accounts/readPeople'
+import { personView } from '@/services/accounts/userViews'
 import { loadHomes, type Home } from '@/services/listings/homes'
 import { cardOrWithheldView, contactView, ownerView, type Ties } from '@/services/privacy/views'
 import { blockedAmong } from '@/services/safety/blocks'
@@ -19,6 +21,8 @@ export type ConversationView = z.input<typeof conversationSchema>
 
 interface Described { view: Omit<SummaryView, 'listing'>, home: Home, ties: Ties }
 
+const readMessages = readerById((ids) => Message.find({ _id: { $in: ids } }).lean<StoredMessage[]>())
+
 const byId = <Row extends { _id: unknown }>(rows: Row[]): Map<string, Row> => new Map(rows.map((row) => [String(row._id), row]))
 
 /** Gathers all that conversations show, in the same few queries however many there are. */
@@ -28,8 +32,8 @@ const describe = async (user: StoredUser, seats: Seat[]): Promise<Described[]> =
   const [homes, saved, others, lastMessages, blocked] = await Promise.all([
     loadHomes(listingIds),
     savedAmong(user, listingIds),
-    User.find({ _id: { $in: otherIds } }, NAMED).lean().then(byId),
-    Message.find({ _id: { $in: seats.flatMap(({ conversation, side }) => conversation[side].lastMessageId ?? []) } }).lean().then(byId),
+    readPeople(otherIds).then(byId),
+    readMessages(seats.flatMap(({ conversation, side }) => conversation[side].lastMessageId ?? [])).then(byId),
     blockedAmong(user._id, otherIds),
   ])
   return seats.flatMap(({ conversation, side, otherSide, otherId, unread }) => {

@@ -2,6 +2,7 @@ import type { Types } from 'mongoose'
 import type { Page, PageQuery } from '@latchkey/contract/schemas/common'
 import type { Withheld } from '@latchkey/contract/schemas/listingViews'
 import { olderThan, toPage } from '@/database/paging'
+import { sharedQuery } from '@/database/sharedQuery'
 import { notFound } from '@/errors'
 import { ShortlistItem } from '@/models/ShortlistItem'
 import type { StoredUser } from '@/models/User'
@@ -9,11 +10,18 @@ import { writeAs } from '@/services/accounts/writeAs'
 import { loadHome, loadHomes } from '@/services/listings/homes'
 import { cardOrWithheldView, type CardView } from '@/services/privacy/views'
 
+const readSaved = sharedQuery(async (asked: readonly { userId: string, listingIds: string[] }[]) => {
+  const items = await ShortlistItem.find(
+    { userId: { $in: asked.map(({ userId }) => userId) }, listingId: { $in: asked.flatMap(({ listingIds }) => listingIds) } },
+    { _id: 0, userId: 1, listingId: 1 },
+  ).lean()
+  const pairs = new Set(items.map(({ userId, listingId }) => `${userId} ${listingId}`))
+  return asked.map(({ userId, listingIds }) => new Set(listingIds.filter((id) => pairs.has(`${userId} ${id}`))))
+})
+
 /** Which of these homes the viewer has saved. */
-export const savedAmong = async (viewer: StoredUser | undefined, listingIds: (Types.ObjectId | string)[]): Promise<Set<string>> => {
-  const items = viewer ? await ShortlistItem.find({ userId: viewer._id, listingId: { $in: listingIds } }, { _id: 0, listingId: 1 }).lean() : []
-  return new Set(items.map((item) => String(item.listingId)))
-}
+export const savedAmong = async (viewer: StoredUser | undefined, listingIds: (Types.ObjectId | string)[]): Promise<Set<string>> =>
+  viewer ? readSaved({ userId: String(viewer._id), listingIds: listingIds.map(String) }) : new Set()
 
 export const saveHome = async (user: StoredUser, listingId: string): Promise<void> => {
   const home = await loadHome(listingId)
