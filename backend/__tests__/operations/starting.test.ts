@@ -1,3 +1,5 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
 import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
@@ -90,3 +92,14 @@ test('SIGTERM stops the server and its database cleanly', async () => {
   expect(await server.stop('SIGTERM')).toBe(0)
   expect(await read('db/mongod.lock')).toBe('')
 })
+
+test('SIGTERM to npm itself reaches the server, and npm waits for it', async () => {
+  const port = await getPort()
+  // The blanks keep a developer's .env from pointing this at real data.
+  const own = { ...env, LATCHKEY_PORT: String(port), LATCHKEY_DEMO: 'false', LATCHKEY_DB_URI: '', LATCHKEY_PUBLIC_URL: '', LATCHKEY_SMTP_URL: '' }
+  const npm = spawn('npm', ['start'], { stdio: 'ignore', env: { ...process.env, ...own } })
+  const exited = once(npm, 'exit')
+  await eventually(() => callerAt(`http://127.0.0.1:${port}`).get('/health').expect(200), 280_000).finally(() => npm.kill('SIGTERM'))
+  await exited
+  expect(await read('db/mongod.lock')).toBe('')
+}, 300_000)
