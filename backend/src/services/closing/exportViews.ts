@@ -6,8 +6,9 @@ import { conversationSummarySchema } from '@latchkey/contract/schemas/messaging'
 import { Conversation } from '@/models/Conversation'
 import { Message } from '@/models/Message'
 import type { StoredShortlistItem } from '@/models/ShortlistItem'
-import { User, type StoredUser } from '@/models/User'
-import { NAMED, personView, type Named } from '@/services/accounts/userViews'
+import type { StoredUser } from '@/models/User'
+import { readPeople } from '@/services/accounts/readPeople'
+import { personView, type Named } from '@/services/accounts/userViews'
 import { loadHomes } from '@/services/listings/homes'
 import { seatOf, withUser, type Seat } from '@/services/messaging/seats'
 import { messageView, type MessageView } from '@/services/messaging/views'
@@ -30,7 +31,7 @@ type SeatWithOther = Seat & { other: Named }
 export const seatsOf = async function* (user: StoredUser): AsyncGenerator<SeatWithOther[]> {
   for await (const conversations of inBatches(Conversation.find(withUser(user._id)).sort({ createdAt: 1 }).lean())) {
     const seats = conversations.map((conversation) => seatOf(conversation, user._id))
-    const people = await User.find({ _id: { $in: seats.map(({ otherId }) => otherId) } }, NAMED).lean()
+    const people = await readPeople(seats.map(({ otherId }) => otherId))
     const others = new Map(people.map((person) => [String(person._id), person]))
     yield seats.flatMap((seat) => {
       const other = others.get(String(seat.otherId))

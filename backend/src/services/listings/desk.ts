@@ -5,8 +5,9 @@ import type { addressHolderSchema, ownListingSchema, OwnListingsQuery } from '@l
 import { olderThan, toPage } from '@/database/paging'
 import { Conversation } from '@/models/Conversation'
 import { Listing } from '@/models/Listing'
-import { User, type StoredUser } from '@/models/User'
-import { NAMED, personView } from '@/services/accounts/userViews'
+import type { StoredUser } from '@/models/User'
+import { readPeople } from '@/services/accounts/readPeople'
+import { personView } from '@/services/accounts/userViews'
 import { ownerView } from '@/services/privacy/views'
 import { loadOwnListing } from './listings'
 
@@ -32,7 +33,7 @@ export const listAddressHolders = async (owner: StoredUser, id: string, { cursor
   const rows = await Conversation.find({ listingId: listing._id, ...olderThan('createdAt', cursor) }, { renterId: 1, createdAt: 1 })
     .sort(NEWEST_FIRST).limit(limit + 1).lean()
   const { items, nextCursor } = toPage(rows, 'createdAt', limit)
-  const renters = await User.find({ _id: { $in: items.map(({ renterId }) => renterId) } }, NAMED).lean()
+  const renters = await readPeople(items.map(({ renterId }) => renterId))
   return {
     items: items.map(({ _id, renterId, createdAt }) => ({
       conversationId: String(_id),

@@ -4,8 +4,7 @@ import { olderThan, toPage } from '@/database/paging'
 import { badInput } from '@/errors'
 import { messagingWords } from '@/lang/messaging'
 import { Message, type StoredMessage } from '@/models/Message'
-import { User } from '@/models/User'
-import { NAMED } from '@/services/accounts/userViews'
+import { readPeople } from '@/services/accounts/readPeople'
 import { endConversation } from './ending'
 import { seenFrom, takeSeat, type Seat } from './seats'
 import { messageView, type MessageView } from './views'
@@ -38,7 +37,7 @@ const pageFor = async (seat: Seat, { after, cursor, limit }: PageQuery & { after
 
 export const listMessages = async (userId: Types.ObjectId, conversationId: string, query: PageQuery & { after?: string }): Promise<Page<MessageView>> => {
   const seat = await takeSeat(conversationId, userId)
-  const other = await User.findById(seat.otherId, NAMED).lean() ?? undefined
+  const [other] = await readPeople([seat.otherId])
   if (other?.status === 'closed' && seat.conversation.status === 'open') {
     // The erasing job has not got here yet, and the thread should already say why it has ended.
     await endConversation(seat.conversation._id, other._id)
