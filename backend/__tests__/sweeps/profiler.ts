@@ -5,7 +5,9 @@ const PROFILE_BYTES = 256 * 1024 * 1024
 
 /** Has MongoDB record every query, and sorts them afterwards by the request that was running. */
 export const startProfiler = async (db) => {
+  // The record is kept between uses: a query still in flight would bring a dropped one back, at MongoDB's small default size.
   await db.createCollection('system.profile', { capped: true, size: PROFILE_BYTES })
+  const { localTime: since } = await db.command({ hello: 1 })
   await db.command({ profile: 2, slowms: 60_000 })
   return {
     /** Says which request the next queries belong to, if any. */
@@ -14,7 +16,7 @@ export const startProfiler = async (db) => {
       await db.command({ profile: 0 })
       const queries = []
       let visit = -1
-      const own = { $or: [{ appName: { $ne: SWEEP_APP } }, { ns: /\.marks$/ }] }
+      const own = { ts: { $gte: since }, $or: [{ appName: { $ne: SWEEP_APP } }, { ns: /\.marks$/ }] }
       for await (const entry of db.collection('system.profile').find(own, { projection: { locks: 0, flowControl: 0, storage: 0 } })) {
         if (entry.appName === SWEEP_APP) {
           visit = entry.command.comment.visit
@@ -22,7 +24,6 @@ export const startProfiler = async (db) => {
           queries.push({ visit, collection: entry.ns.split('.').slice(1).join('.'), ...entry })
         }
       }
-      await db.collection('system.profile').drop()
       return queries
     },
   }
