@@ -13,8 +13,8 @@ export const searchInApp = async (page, place, radius = undefined) => {
 
 /** The monthly rents on the cards, in the order that they are drawn, in the app or on the website. */
 export const rentsShown = (page) => page.getByText(/^£[\d,]+$/).evaluateAll((rents) => rents
+  .filter((rent) => rent.checkVisibility({ visibilityProperty: true }))
   .map((rent) => ({ pounds: Number(rent.textContent.replace(/\D/g, '')), box: rent.getBoundingClientRect() }))
-  .filter(({ box }) => box.height > 0)
   .sort((one, other) => Math.round(one.box.top - other.box.top) || one.box.left - other.box.left)
   .map(({ pounds }) => pounds))
 

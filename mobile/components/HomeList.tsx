@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { loadMore, type Paging } from '@latchkey/client/cache/usePagedList'
 import type { CardOrWithheld } from '@latchkey/contract/schemas/listingViews'
-import { KeepsItsPlace } from '@/platform/KeepsItsPlace'
 import { COLUMN, GUTTER } from '@/theme'
 import { HomeCard } from './HomeCard'
 import { ListFoot } from './ListFoot'
@@ -15,20 +14,18 @@ const idOf = (home: CardOrWithheld): string => home.id
 
 /** Cards that load more as they scroll. Only those near the screen are mounted. */
 export const HomeList = ({ homes, paging, ...list }: HomeListProps): ReactElement => (
-  <KeepsItsPlace>
-    <FlashList
-      data={homes}
-      renderItem={renderHome}
-      keyExtractor={idOf}
-      // A home added at the top should come into view, not push the list's start off the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => loadMore(paging)}
-      onEndReachedThreshold={2}
-      ListFooterComponent={<ListFoot list={paging} />}
-      contentContainerStyle={styles.content}
-      {...list}
-    />
-  </KeepsItsPlace>
+  <FlashList
+    data={homes}
+    renderItem={renderHome}
+    keyExtractor={idOf}
+    // A home added at the top should come into view, not push the list's start off the screen.
+    maintainVisibleContentPosition={{ disabled: true }}
+    onEndReached={() => loadMore(paging)}
+    onEndReachedThreshold={2}
+    ListFooterComponent={<ListFoot list={paging} />}
+    contentContainerStyle={styles.content}
+    {...list}
+  />
 )
 
 const styles = StyleSheet.create({

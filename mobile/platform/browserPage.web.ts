@@ -2,6 +2,7 @@ import { flushOfflineCache } from '@latchkey/client/cache/offlineCache'
 import { loadDevice } from '@latchkey/client/device/deviceStore'
 import { loadTokens } from '@latchkey/client/session/tokens'
 import { PREFIX, TOKENS } from './appPlatform'
+import './browserPage.css'
 
 /** Tabs share one disk, so a tab that did not follow the others would write over their unsent messages. */
 const followOtherTab = ({ key }: StorageEvent): void => {

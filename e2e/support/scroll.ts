@@ -1,0 +1,16 @@
+/** The list in the middle of the screen. Tests scroll it directly, since a turn of the wheel would still be moving it when they read the page. */
+export const listOn = (page) => page.evaluateHandle(() => document.elementsFromPoint(innerWidth / 2, innerHeight / 2)
+  .find((element) => getComputedStyle(element).overflowY === 'auto' && element.scrollHeight > element.clientHeight))
+
+/** The whole text of the row in the middle of the screen. Rows are reused, so nothing less tells one from the rest. */
+export const middleText = (rows) => rows.evaluateAll((all) => all.find((row) => {
+  const { top, bottom } = row.getBoundingClientRect()
+  return top < innerHeight * 0.6 && bottom > innerHeight * 0.5
+})?.textContent)
+
+/** Taps a row before its list has come to rest. react-native-web reports the end of a scroll on a 100 ms timer, which then fires under the next screen. */
+export const tapWhileMoving = (row, list) => row.evaluate((row, list) => {
+  list.dispatchEvent(new Event('scroll'))
+  row.click()
+  return new Promise((resolve) => setTimeout(resolve, 300))
+}, list)
