@@ -1,44 +1,95 @@
-import { readdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import sharp from 'sharp'
 import { spawnServer } from '../backend/__tests__/support/processes'
-import { sendPhoto } from '../backend/__tests__/support/publishing'
+import { picture, sendPhoto } from '../backend/__tests__/support/publishing'
 import { freshInstall } from '../backend/__tests__/support/server'
-import { megabytesOf } from '../bench/support/measure'
+import { eventually } from '../backend/__tests__/support/waiting'
+import { familyOf, watchMemory } from '../bench/support/familyMemory'
+import { asHeic, CAN_MAKE_HEIC, photograph } from '../bench/support/photographs'
 
-const CAP_MEGABYTES = 1_024
+const [WIDTH, HEIGHT] = [9248, 6912]
 
-const familyOf = (pid) => [pid, ...readdirSync(`/proc/${pid}/task`)
-  .flatMap((task) => readFileSync(`/proc/${pid}/task/${task}/children`, 'utf8').split(' ').filter(Boolean)).flatMap(familyOf)]
+let install, server, landlord, memory
+beforeEach(async () => {
+  install = await freshInstall()
+  server = await spawnServer(install.env)
+  landlord = await server.signIn()
+})
+afterEach(async () => {
+  memory?.stop()
+  await server.stop()
+  await install.remove()
+})
 
-/** Kills a server whose processes together pass the cap, as a container's limit would. */
-const capMemory = ({ child }) => setInterval(() => {
-  try {
-    if (familyOf(child.pid).reduce((sum, pid) => sum + megabytesOf(pid), 0) > CAP_MEGABYTES) {
-      child.kill('SIGKILL')
-    }
-  } catch {
-    // A thread ended while it was being read.
+/** Past the cap, kills the process that the kernel would under a container's limit: the one it has been told to, or else the largest. */
+const capMemory = (megabytes) => watchMemory(server.child.pid, (total, family) => {
+  const rank = (member) => member.megabytes + megabytes * Number(readFileSync(`/proc/${member.pid}/oom_score_adj`, 'utf8')) / 1000
+  if (total > megabytes) {
+    process.kill(family.toSorted((a, b) => rank(b) - rank(a))[0].pid, 'SIGKILL')
   }
-}, 10)
+})
 
-const cameraPhoto = async () => sharp(await sharp({ create: { width: 2312, height: 1728, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 20 } } }).png().toBuffer()).resize(9248, 6912)
+const statusesOf = async (uploads) => (await Promise.all(uploads.map((bytes) => sendPhoto(landlord, bytes)))).map(({ status }) => status)
+const twentyOf = (kinds) => Array.from({ length: 20 }, (_, index) => kinds[index % kinds.length])
+const avif = () => picture(WIDTH, HEIGHT).avif({ effort: 0 }).toBuffer()
 
-test(`under a ${CAP_MEGABYTES} MB cap, twenty 64-megapixel photos at once are taken and a cut-off one is refused`, async () => {
-  const photo = await cameraPhoto()
-  // A progressive JPEG has to be held whole to be decoded, so it is the costliest kind.
-  const [plain, progressive] = await Promise.all([false, true].map((progressive) => photo.clone().jpeg({ quality: 85, progressive }).toBuffer()))
-  const install = await freshInstall()
-  const server = await spawnServer(install.env)
-  const cap = capMemory(server)
-  try {
-    const landlord = await server.signIn()
-    const uploads = [plain.subarray(0, plain.length / 2), ...Array.from({ length: 20 }, (_, index) => index % 4 === 0 ? progressive : plain)]
-    const replies = await Promise.all(uploads.map((bytes) => sendPhoto(landlord, bytes)))
-    expect(replies.map((reply) => reply.status)).toEqual([400, ...Array(20).fill(200)])
-    await server.guest.get('/listings?q=Leeds').expect(200)
-  } finally {
-    clearInterval(cap)
-    await server.stop()
-    await install.remove()
+const expectMemoryBack = async () => {
+  await eventually(() => {
+    expect(familyOf(server.child.pid)).toEqual([{ pid: server.child.pid, megabytes: expect.any(Number) }])
+    expect(familyOf(server.child.pid)[0].megabytes).toBeLessThan(memory.first + 150)
+  }, 60_000)
+  await server.guest.get('/listings?q=Leeds').expect(200)
+}
+
+test('under a 1,024 MB cap, twenty 64-megapixel JPEG, PNG, WebP and HEIC photos at once are taken and a cut-off one is refused', async () => {
+  const plain = await (await photograph(WIDTH, HEIGHT)).jpeg({ quality: 85 }).toBuffer()
+  // The progressive kinds have to be held whole to be decoded.
+  const kinds = await Promise.all([
+    plain,
+    sharp(plain).jpeg({ progressive: true }).toBuffer(),
+    picture(WIDTH, HEIGHT).png({ progressive: true }).toBuffer(),
+    sharp(plain).webp({ effort: 0, quality: 30 }).toBuffer(),
+    ...CAN_MAKE_HEIC ? [asHeic(await picture(WIDTH, HEIGHT).jpeg().toBuffer())] : [],
+  ])
+  memory = capMemory(1_024)
+  expect(await statusesOf([plain.subarray(0, plain.length / 2), ...twentyOf(kinds)])).toEqual([400, ...Array(20).fill(200)])
+  await expectMemoryBack()
+})
+
+test('under a 2,048 MB cap, twenty 64-megapixel AVIF photos at once are taken', async () => {
+  const uploads = twentyOf([await avif()])
+  memory = capMemory(2_048)
+  expect(await statusesOf(uploads)).toEqual(Array(20).fill(200))
+  await expectMemoryBack()
+})
+
+test('a decoder that runs out of memory costs only its own photo, whose sender is told why', async () => {
+  const [costly, small] = [await avif(), await picture().jpeg().toBuffer()]
+  memory = capMemory(1_024)
+  const replies = await Promise.all([costly, small, costly, small].map((bytes) => sendPhoto(landlord, bytes)))
+  expect(replies.map(({ status }) => status)).toEqual([413, 200, 413, 200])
+  expect(replies[0].body.message).toMatch(/memory/)
+  await expectMemoryBack()
+})
+
+test('with no cap, a photo that is far larger than its header says is stopped short', async () => {
+  const understated = await avif()
+  const size = understated.indexOf('ispe') + 8
+  understated.writeUInt32BE(4_000, size)
+  understated.writeUInt32BE(3_000, size + 4)
+  memory = watchMemory(server.child.pid)
+  for (const status of await statusesOf([understated, understated])) {
+    expect([400, 413]).toContain(status)
   }
+  expect(memory.peak() - memory.first).toBeLessThan(1_400)
+  await expectMemoryBack()
+})
+
+test('a server that is killed leaves no decoder behind', async () => {
+  const upload = sendPhoto(landlord, await avif()).catch(() => undefined)
+  let decoder
+  await eventually(() => expect(decoder = familyOf(server.child.pid).slice(1).find(({ megabytes }) => megabytes > 200)).toBeDefined(), 60_000)
+  await server.stop('SIGKILL')
+  await upload
+  await eventually(() => expect(familyOf(decoder.pid)).toEqual([]))
 })

@@ -1,58 +1,42 @@
-import { once } from 'node:events'
-import { Worker } from 'node:worker_threads'
-import { fileTypeFromBuffer } from 'file-type'
 import pLimit from 'p-limit'
-import sharp, { type Metadata } from 'sharp'
-import { workerPath } from '@/config/paths'
 import { settings } from '@/config/settings'
 import { badInput, tooLarge } from '@/errors'
 import { listingWords } from '@/lang/listings'
-import { encodeSizes, type EncodedSizes } from './encode'
-import type { HeicTask } from './heic.worker'
+import { logger } from '@/logger'
+import type { Task } from './decoder.worker'
+import { decode } from './decoders'
+import type { EncodedSizes } from './encode'
 
-const ACCEPTED = ['jpg', 'png', 'apng', 'webp', 'avif', 'heic']
 const MEGAPIXEL = 1_000_000
 /** A camera sold as 64 megapixels makes 9248 by 6944, which is a little more. */
 const ROUNDING = 0.5
 const LARGE = 16 * MEGAPIXEL
 
-/** Node has four threads for such work, and signing in and compressing replies need the others. */
+/** What a decoder may take: enough for the process and the file, and then for the costliest kind, a 12-bit AVIF with transparency. */
+const MEMORY = { base: 200 * 1024 * 1024, perPixel: 26 }
+
 export const CONVERTED_AT_ONCE = 2
 const inTurn = pLimit(CONVERTED_AT_ONCE)
 /** Some formats are decoded whole, so two large photos are never open together. */
 const largeInTurn = pLimit(1)
 
-const convertHeic = async (task: HeicTask): Promise<EncodedSizes | undefined> => {
-  // The decoder prints its complaints, which `stdout` keeps out of the log.
-  const worker = new Worker(workerPath('heic'), { workerData: task, stdout: true, execArgv: [] })
-  worker.stdout.resume()
-  let sizes: EncodedSizes | undefined
-  await once(worker.on('message', (made) => sizes = made), 'exit')
-  return sizes
-}
-
-const damaged = (): Promise<never> => Promise.reject(badInput({ photo: listingWords('damagedPhoto') }))
-
-/** The type is judged first, so that an upload never reaches sharp's readers of other formats, such as SVG. */
-const inspect = async (bytes: Uint8Array): Promise<Metadata> => {
-  const type = await fileTypeFromBuffer(bytes).catch(damaged)
-  if (!type || !ACCEPTED.includes(type.ext)) {
-    throw badInput({ photo: listingWords('notAPhoto') })
-  }
-  const header = await sharp(bytes, { limitInputPixels: false, failOn: 'error' }).metadata().catch(damaged)
-  if (header.width * header.height > (settings.MAX_PHOTO_MEGAPIXELS + ROUNDING) * MEGAPIXEL) {
-    throw tooLarge(listingWords('tooManyPixels', { limit: settings.MAX_PHOTO_MEGAPIXELS }))
-  }
-  return header
-}
+const taskFor = (bytes: Uint8Array, mostPixels: number): Task => ({ bytes, mostPixels, mostMemory: MEMORY.base + mostPixels * MEMORY.perPixel })
 
 /** Turns an original into the sizes that are kept. `read` is called only when its turn comes, so a queue costs no memory. */
 export const convertPhoto = (read: () => Promise<Uint8Array>): Promise<EncodedSizes> => inTurn(async () => {
   const bytes = await read()
-  const { width, height, compression, pagePrimary = 0 } = await inspect(bytes)
-  // Mere warnings are let through, since some phones' own photos raise them.
-  const convert = (): Promise<EncodedSizes | undefined> => compression === 'hevc'
-    ? convertHeic({ bytes, page: pagePrimary })
-    : encodeSizes(sharp(bytes, { failOn: 'error', limitInputPixels: false }))
-  return await (width * height > LARGE ? largeInTurn(convert) : convert()).catch(damaged) ?? damaged()
+  const mostPixels = (settings.MAX_PHOTO_MEGAPIXELS + ROUNDING) * MEGAPIXEL
+  const first = await decode(taskFor(bytes, Math.min(LARGE, mostPixels)), { reuse: true })
+  const outcome = 'pixels' in first && first.pixels <= mostPixels ? await largeInTurn(() => decode(taskFor(bytes, first.pixels), { reuse: false })) : first
+  if ('sizes' in outcome) {
+    return outcome.sizes
+  }
+  if ('pixels' in outcome) {
+    throw tooLarge(listingWords('tooManyPixels', { limit: settings.MAX_PHOTO_MEGAPIXELS }))
+  }
+  if (outcome.fault === 'outOfMemory') {
+    logger.warn('a photo was refused for want of memory')
+    throw tooLarge(listingWords('outOfMemory'))
+  }
+  throw badInput({ photo: listingWords(outcome.fault) })
 })

@@ -1,0 +1,51 @@
+// Starts and ends the processes that decode photos. Ending one is the only sure way to get its memory back.
+import { fork, type ChildProcess } from 'node:child_process'
+import { workerPath } from '@/config/paths'
+import type { Outcome, Task } from './decoder.worker'
+
+/** Long enough for the next photo of a batch to be spared the start of a process. */
+const IDLE_MS = 10_000
+
+/** Those with nothing to do, each with the timer that will end it. */
+const idle = new Map<ChildProcess, NodeJS.Timeout>()
+
+const leaveIdle = (decoder: ChildProcess): ChildProcess => {
+  clearTimeout(idle.get(decoder))
+  idle.delete(decoder)
+  return decoder
+}
+
+const end = (decoder: ChildProcess): boolean => leaveIdle(decoder).kill('SIGKILL')
+
+const start = (): ChildProcess => {
+  // Its output is dropped, because a decoder's complaints can quote the file.
+  const decoder = fork(workerPath('decoder'), { serialization: 'advanced', stdio: 'ignore', execArgv: [] })
+  decoder.unref()
+  decoder.channel?.unref()
+  return decoder.on('exit', () => leaveIdle(decoder))
+}
+
+const ask = (decoder: ChildProcess, task: Task): Promise<Outcome> => new Promise((resolve, reject) => {
+  const onExit = (code: number | null, signal: NodeJS.Signals | null): void => signal
+    ? resolve({ fault: signal === 'SIGKILL' ? 'outOfMemory' : 'damagedPhoto' })
+    : reject(new Error(`The photo decoder ended with code ${code}`))
+  decoder.once('exit', onExit).once('error', reject).once('message', (outcome: Outcome) => {
+    decoder.off('exit', onExit).off('error', reject)
+    resolve(outcome)
+  })
+  // A send fails only if the process has ended, which `onExit` explains better.
+  decoder.send(task, () => undefined)
+})
+
+/** Runs a task in a process of its own. With `reuse`, that may then wait a while for another. */
+export const decode = async (task: Task, { reuse }: { reuse: boolean }): Promise<Outcome> => {
+  const [waiting] = idle.keys()
+  const decoder = waiting ? leaveIdle(waiting) : start()
+  const outcome = await ask(decoder, task)
+  if (reuse && decoder.signalCode === null) {
+    idle.set(decoder, setTimeout(end, IDLE_MS, decoder).unref())
+  } else {
+    end(decoder)
+  }
+  return outcome
+}
