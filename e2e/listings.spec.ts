@@ -1,44 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
-import { picture, publishHome } from '../backend/__tests__/support/publishing'
+import { publishHome } from '../backend/__tests__/support/publishing'
 import { expect, PHONE, test } from './support/fixtures'
 import { inspect } from './support/inspect'
+import { addPhotos, choose, field, fillBasics, jpeg, openNewForm, ownListings, press, signInAsLandlord, stored } from './support/listingForm'
 import { completeSignIn, signInToSite } from './support/signIn'
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true })
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
-const choose = (page, name, label) => page.getByRole('combobox', { name, exact: true }).selectOption({ label })
-const jpeg = async (name, width, colour) => ({ name, mimeType: 'image/jpeg', buffer: await picture(width, 400, colour).jpeg().toBuffer() })
-const addPhotos = (page, files) => page.locator('input[type=file]').setInputFiles(files)
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage))
-/** Reads the API with the page's own session. */
-const ownListings = async (page) => (await (await page.request.get('/api/me/listings')).json()).items
-
-const fillBasics = async (page, postcode = 'ls62qt') => {
-  await field(page, 'Full address (private)').fill('47 Alder Road, Leeds')
-  await field(page, 'Postcode (private)').fill(postcode)
-  await choose(page, 'Property type', 'House')
-  await choose(page, 'Bedrooms', '2 beds')
-  await choose(page, 'Furnishing', 'Part furnished')
-  await field(page, 'Title').fill('Bright two-bed terrace')
-  await field(page, 'Monthly rent').fill('£1,300')
-  await field(page, 'Deposit').fill('1300.00')
-  await field(page, 'Your name').fill('Pat')
-}
-
-const openNewForm = async (page, server) => {
-  await page.goto('/my-listings/new')
-  return completeSignIn(page, server)
-}
-
-/** Signs the page in, and gives an API caller on the page's own session. */
-const signInAsLandlord = async (page, server) => {
-  await signInToSite(page, server)
-  const cookies = (await page.context().cookies()).map(({ name, value }) => `${name}=${value}`).join('; ')
-  const send = (method) => (path, body?) => server.guest[method](path, body).set({ Cookie: cookies, Origin: server.url })
-  await send('patch')('/me', { displayName: 'Pat' }).expect(200)
-  return { post: send('post') }
-}
 
 test('a new landlord publishes a home with photos and questions', async ({ site, server }) => {
   await signInToSite(site, server)
@@ -144,6 +110,25 @@ test('the form follows each nation\'s rules, and asks for the pin where only the
   await expect(site.getByRole('article')).toContainText('Draft')
   expect(await ownListings(site)).toMatchObject([{ nation: 'northernIreland', material: { councilTaxBand: '£950 a year' } }])
   expect(urls.filter((url) => /1YZ|2HS|1NN/i.test(url))).toEqual([])
+})
+
+test('a photo over the server\'s size limit is refused by name without being sent', async ({ site, server }) => {
+  await site.route('**/api/site', async (route) => route.fulfill({ json: { ...await (await route.fetch()).json(), maxPhotoBytes: 1.5 * 1024 * 1024 } }))
+  const sent = []
+  await site.route('**/api/photos', (route) => void sent.push(route))
+  await openNewForm(site, server)
+  await expect(site.getByText('1.5 MB each')).toBeVisible()
+  const small = await jpeg('a.jpg', 600, '#9bb58a')
+  const large = { ...small, name: 'The living room seen from the hall.jpg', buffer: Buffer.concat([small.buffer], 1.5 * 1024 * 1024 + 1) }
+  // It is told even while the uploads ahead of it are held up.
+  await addPhotos(site, [small, small, small, large])
+  await expect(site.getByRole('alert')).toHaveText(`${large.name}This photo is larger than the limit of 1.5 MB.`)
+  await expect(site.getByRole('button', { name: /^Try .* again$/ })).toHaveCount(0)
+  await inspect(site, 'listing-form-too-large')
+  await expect.poll(() => sent.length).toBe(3)
+  await Promise.all(sent.map((route) => route.continue()))
+  await expect(site.getByRole('img', { name: 'Photo 3' })).toBeVisible()
+  expect(sent).toHaveLength(3)
 })
 
 test('a half-filled form survives a reload, a failed save, a lost reply and an expired session', async ({ site, server }) => {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
+import { jest } from '@jest/globals'
 import { subDays } from 'date-fns'
 import { Listing } from '@/models/Listing'
 import { Publication } from '@/models/Publication'
 import { homeFields, publishHome, uploadPhoto } from '../support/publishing'
-import { useServer } from '../support/server'
+import { setClock, useServer } from '../support/server'
 
 const server = useServer({ LATCHKEY_LISTINGS_PER_DAY: '8' })
 
@@ -15,6 +16,7 @@ let landlord
 beforeEach(async () => {
   landlord = await server.signIn({ displayName: 'Pat' })
 })
+afterEach(() => jest.useRealTimers())
 
 const draft = (fields?) => publishHome(landlord, { status: 'draft', photos: [], ...fields })
 const refusal = async (fields) => (await landlord.post('/listings', homeFields({ status: 'draft', ...fields })).expect(400)).body.fields
@@ -93,6 +95,24 @@ describe('creating and editing', () => {
     const tries = await Promise.all([draft({ clientId: 'a' }), draft({ clientId: 'a' })])
     await draft({ clientId: 'a', title: 'Second thoughts' })
     expect((await landlord.get('/me/listings')).body.items).toMatchObject([{ id: tries[1].id, title: 'Second thoughts' }])
+  })
+
+  test('a retried save does not undo an edit that came between', async () => {
+    const home = await draft({ clientId: 'a' })
+    await edit(home, { title: 'Edited elsewhere' })
+    expect((await landlord.post('/listings', homeFields({ status: 'draft', clientId: 'a' })).expect(409)).body.code).toBe('edited_elsewhere')
+    expect((await landlord.get('/me/listings')).body.items).toMatchObject([{ title: 'Edited elsewhere' }])
+  })
+
+  test('of edits made from one copy only one is saved, even in the same millisecond, and an edit that names no copy always is', async () => {
+    setClock(new Date())
+    const home = await draft()
+    const replies = await Promise.all(['One', 'Two', 'Three'].map((title) => landlord.patch(`/listings/${home.id}`, { title, ifUpdatedAt: home.updatedAt })))
+    expect(replies.map(({ status, body }) => [status, body.code]).sort()).toEqual([[200, undefined], [409, 'edited_elsewhere'], [409, 'edited_elsewhere']])
+    const { title } = replies.find(({ ok }) => ok).body
+    const { updatedAt } = await edit(home, { bedrooms: 3 })
+    expect(await edit(home, { bedrooms: 4, ifUpdatedAt: updatedAt })).toMatchObject({ title, bedrooms: 4 })
+    expect(await Listing.collection.findOne({ ifUpdatedAt: { $exists: true } })).toBeNull()
   })
 
   test('questions keep their ids when they are moved or reworded', async () => {

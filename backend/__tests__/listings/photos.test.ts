@@ -95,6 +95,13 @@ describe('what is kept', () => {
     expect(await buffer(new mongo.GridFSBucket(database(), { bucketName: 'photos' }).openDownloadStreamByName(url))).toEqual(body)
   })
 
+  test('a photo of exactly the size that the server announces is taken, and one a byte longer is not', async () => {
+    const { maxPhotoBytes } = (await server.guest.get('/site').expect(200)).body
+    const jpeg = await picture().jpeg().toBuffer()
+    await sendPhoto(landlord, Buffer.concat([jpeg], maxPhotoBytes)).expect(200)
+    await sendPhoto(landlord, Buffer.concat([jpeg], maxPhotoBytes + 1)).expect(413)
+  })
+
   test('twenty at once all arrive', async () => {
     const photos = await Promise.all(Array.from({ length: 20 }, () => uploadPhoto(landlord)))
     expect(new Set(photos.map(({ url }) => url)).size).toBe(20)

@@ -42,7 +42,7 @@ test('it refuses to start without mail', async () => {
 
 test('it serves none of the demo homes that an earlier run made', async () => {
   expect((await server.guest.get('/listings?q=London&radius=25').expect(200)).body).toMatchObject({ count: 0, items: [] })
-  await server.guest.get('/site').expect(200, { publicUrl: PUBLIC_URL, demo: false, mailToOutbox: false })
+  await server.guest.get('/site').expect(200, { publicUrl: PUBLIC_URL, demo: false, mailToOutbox: false, maxPhotoBytes: 25 * 1024 * 1024 })
 })
 
 test('it uses HSTS, a content policy of its own host alone, and secure cookies', async () => {

@@ -12,6 +12,6 @@ export const systemController: Controller<typeof systemRoutes> = {
     await database().command({ ping: 1 })
     return { ok: true }
   },
-  'GET /site': () => ({ publicUrl: publicUrl(), operator: settings.OPERATOR, demo: settings.DEMO, mailToOutbox: !settings.SMTP_URL }),
+  'GET /site': () => ({ publicUrl: publicUrl(), operator: settings.OPERATOR, demo: settings.DEMO, mailToOutbox: !settings.SMTP_URL, maxPhotoBytes: settings.MAX_PHOTO_BYTES }),
   'GET /openapi.json': () => apiDocument ??= describeApi(),
 }

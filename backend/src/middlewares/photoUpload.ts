@@ -5,17 +5,16 @@ import path from 'node:path'
 import { promisify } from 'node:util'
 import type { Request, Response } from 'express'
 import multer, { MulterError, type StorageEngine } from 'multer'
-import { listingFaults } from '@latchkey/contract/lang/listingFaults'
+import { formatFileSize, listingFaults } from '@latchkey/contract/lang/listingFaults'
 import { settings } from '@/config/settings'
 import { badInput, tooLarge } from '@/errors'
 import { listingWords } from '@/lang/listings'
 import type { Receive } from '@/services/photos/photos'
 
-const MEGABYTE = 1024 * 1024
 /** More than a form's boundaries, headers and other fields can add to its photo. */
 const WRAPPING = 64 * 1024
 
-const tooManyBytes = (): Error => tooLarge(listingFaults('photoTooLarge', { megabytes: settings.MAX_PHOTO_BYTES / MEGABYTE }))
+const tooManyBytes = (): Error => tooLarge(listingFaults('photoTooLarge', { size: formatFileSize(settings.MAX_PHOTO_BYTES) }))
 
 /** A file with no name, which the system frees when it is closed or the process dies. */
 const openNameless = async (): Promise<FileHandle> => {

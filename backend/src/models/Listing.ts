@@ -51,6 +51,8 @@ export interface StoredListing extends ListingText, HomeFacts {
   unlistedAt?: Date
   /** Lets a retried save find the listing that the first try made. */
   clientId?: string
+  /** Set by its first edit, which a retry of the first save must not undo. */
+  edited?: boolean
   createdAt: Date
   updatedAt: Date
   demo: boolean
@@ -93,6 +95,7 @@ const schema = new Schema<StoredListing>({
   publishedAt: Date,
   unlistedAt: Date,
   clientId: String,
+  edited: Boolean,
   createdAt: timeNow,
   updatedAt: timeNow,
   demo: { type: Boolean, default: false },

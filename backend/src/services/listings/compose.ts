@@ -1,3 +1,4 @@
+import { addMilliseconds, max } from 'date-fns'
 import { Types } from 'mongoose'
 import { LETTING_LAW } from '@latchkey/contract/rules/lettingLaw'
 import { faultsOf } from '@latchkey/contract/rules/listingRules'
@@ -45,7 +46,9 @@ export const composeNew = (owner: StoredUser, input: NewListing): Promise<Stored
 export const composeEdit = async (current: StoredListing, changes: ListingChanges): Promise<StoredListing> => {
   const { pin: _pin, status, ...fields } = changes
   const now = new Date()
-  const moved = { ...current, ...moveTo(current, status, now), updatedAt: now }
+  // It tells one version from the next, so it moves on even if this node's clock has not.
+  const updatedAt = max([now, addMilliseconds(current.updatedAt, 1)])
+  const moved = { ...current, ...moveTo(current, status, now), updatedAt }
   // A home can always be taken off the market, even if the rules have changed since it was listed.
   const onlyUnlisting = status !== 'live' && Object.keys(changes).every((field) => field === 'status')
   return onlyUnlisting ? moved : finish({ ...moved, ...fields }, changes, current)

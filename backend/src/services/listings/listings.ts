@@ -1,4 +1,4 @@
-import type { ListingChanges, NewListing } from '@latchkey/contract/schemas/listingInput'
+import type { ListingChanges, ListingEdit, NewListing } from '@latchkey/contract/schemas/listingInput'
 import type { Withheld } from '@latchkey/contract/schemas/listingViews'
 import { settings } from '@/config/settings'
 import { DAY, refund, spend } from '@/database/rateLimit'
@@ -54,6 +54,9 @@ export const createListing = async (user: StoredUser, input: NewListing): Promis
   try {
     return await save(user, async () => {
       const earlier = input.clientId && await Listing.findOne({ ownerId: user._id, clientId: input.clientId }).lean()
+      if (earlier && earlier.edited) {
+        throw conflict('edited_elsewhere', listingWords('editedSinceListed'))
+      }
       return earlier ? replace(earlier, input) : insert(user, input)
     })
   } catch (error) {
@@ -62,8 +65,13 @@ export const createListing = async (user: StoredUser, input: NewListing): Promis
   }
 }
 
-export const editListing = (user: StoredUser, id: string, changes: ListingChanges): Promise<ListingView> =>
-  save(user, async () => replace(await loadOwnListing(user, id), changes))
+export const editListing = (user: StoredUser, id: string, { ifUpdatedAt, ...changes }: ListingEdit): Promise<ListingView> => save(user, async () => {
+  const current = await loadOwnListing(user, id)
+  if (ifUpdatedAt && Date.parse(ifUpdatedAt) !== current.updatedAt.getTime()) {
+    throw conflict('edited_elsewhere', listingWords('editedElsewhere'))
+  }
+  return replace({ ...current, edited: true }, changes)
+})
 
 export const deleteDraft = (user: StoredUser, id: string): Promise<void> => writeAs(user._id, async () => {
   const listing = await loadOwnListing(user, id)

@@ -5,7 +5,7 @@ import GlobalStyles from '@mui/material/GlobalStyles'
 import Typography from '@mui/material/Typography'
 import { lazy, Suspense, useEffect, useRef, useState, type ReactElement } from 'react'
 import { FormProvider } from 'react-hook-form'
-import { keepUnsavedForm } from '@latchkey/client/listings/unsavedForms'
+import { openEditor, type Editor } from '@latchkey/client/listings/editor'
 import { deskWords, formWords } from '@latchkey/client/listings/words'
 import { useUser } from '@latchkey/client/session/session'
 import { ADVERTISERS } from '@latchkey/contract/choices'
@@ -13,6 +13,7 @@ import { advertiserLabel } from '@latchkey/contract/lang/labels'
 import type { Listing } from '@latchkey/contract/schemas/listingViews'
 import { ConfirmDialog } from '@latchkey/web-ui/ConfirmDialog'
 import { ActionBar } from './ActionBar'
+import { ClashDialog } from './ClashDialog'
 import { Choice, Entry } from './fields'
 import { HomeSection } from './HomeSection'
 import { MaterialSection } from './MaterialSection'
@@ -54,8 +55,9 @@ const RestoredNotice = ({ onDiscard }: { onDiscard: () => void }): ReactElement 
   )
 }
 
-const Fields = ({ listing, onDiscard }: { listing?: Listing, onDiscard: () => void }): ReactElement => {
-  const state = useListingForm(listing)
+const Fields = ({ editor, onDiscard }: { editor: Editor, onDiscard: () => void }): ReactElement => {
+  const state = useListingForm(editor)
+  const listing = editor.listing()
   const { submitCount } = state.form.formState
   const element = useRef<HTMLFormElement>(null)
   useEffect(() => {
@@ -71,7 +73,7 @@ const Fields = ({ listing, onDiscard }: { listing?: Listing, onDiscard: () => vo
       <Box component="form" ref={element} noValidate onSubmit={(event) => event.preventDefault()} sx={{ display: 'flex', flexDirection: 'column', gap: 2 }}>
         {!listing && <Typography color="textSecondary" sx={{ mt: -1 }}>{formWords('intro')}</Typography>}
         {listing?.status === 'hidden' && <Alert severity="error">{deskWords('hiddenNote')}</Alert>}
-        {state.restored && <RestoredNotice onDiscard={onDiscard} />}
+        {editor.restored && <RestoredNotice onDiscard={onDiscard} />}
         <WhereSection listing={listing} />
         <HomeSection />
         <MoneySection />
@@ -81,6 +83,7 @@ const Fields = ({ listing, onDiscard }: { listing?: Listing, onDiscard: () => vo
         <AboutYou />
         <ActionBar state={state} isDraft={!listing || listing.status === 'draft'} />
       </Box>
+      {state.clashes.length > 0 && <ClashDialog clashes={state.clashes} onSettle={state.settle} onClose={state.closeClashes} />}
       <Suspense>{state.preview && <PreviewDialog home={state.preview} onClose={state.closePreview} />}</Suspense>
     </FormProvider>
   )
@@ -88,10 +91,10 @@ const Fields = ({ listing, onDiscard }: { listing?: Listing, onDiscard: () => vo
 
 /** The one form that creates a listing, or edits the one given. */
 export const ListingForm = ({ listing }: { listing?: Listing }): ReactElement => {
-  const [starts, setStarts] = useState(0)
+  const [{ editor, starts }, setForm] = useState(() => ({ editor: openEditor(listing), starts: 0 }))
   const startAgain = (): void => {
-    keepUnsavedForm(listing?.id)
-    setStarts(starts + 1)
+    editor.discard()
+    setForm({ editor: openEditor(editor.listing(), { blank: true }), starts: starts + 1 })
   }
-  return <Fields key={starts} listing={listing} onDiscard={startAgain} />
+  return <Fields key={starts} editor={editor} onDiscard={startAgain} />
 }

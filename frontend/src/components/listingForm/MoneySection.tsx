@@ -3,8 +3,8 @@ import { DatePicker } from '@mui/x-date-pickers/DatePicker'
 import { LocalizationProvider } from '@mui/x-date-pickers/LocalizationProvider'
 import { format, parseISO } from 'date-fns'
 import { enGB } from 'date-fns/locale/en-GB'
-import { useState, type ReactElement } from 'react'
-import { useController } from 'react-hook-form'
+import type { ReactElement } from 'react'
+import { useController, useFormState } from 'react-hook-form'
 import type { TypedListing } from '@latchkey/client/listings/form'
 import { parseMoney } from '@latchkey/client/listings/money'
 import { formWords, SUGGESTED_INCLUSIONS } from '@latchkey/client/listings/words'
@@ -22,14 +22,15 @@ const MONEY = { placeholder: '£', slotProps: { htmlInput: { inputMode: 'decimal
 const LIKE_OTHER_FIELDS = { '& fieldset': { borderColor: COLOURS.outline } }
 
 const AvailableFrom = (): ReactElement => {
-  const { field: { value, onChange }, fieldState: { error } } = useController<TypedListing, 'availableFrom'>({ name: 'availableFrom' })
-  // The picker keeps a half-typed date itself, which the form could not hold.
-  const [first] = useState(() => value ? parseISO(value) : null)
+  const { field: { onChange }, fieldState: { error } } = useController<TypedListing, 'availableFrom'>({ name: 'availableFrom' })
+  // The picker keeps a half-typed date itself, which the form could not hold. It starts again when the form is given other values.
+  const first = useFormState<TypedListing>({ name: 'availableFrom' }).defaultValues?.availableFrom
   return (
     <LocalizationProvider dateAdapter={AdapterDateFns} adapterLocale={enGB}>
       <DatePicker
         label={formWords('availableFrom')}
-        defaultValue={first}
+        key={first}
+        defaultValue={first ? parseISO(first) : null}
         onChange={(date, { validationError }) => onChange(date && !validationError ? format(date, 'yyyy-MM-dd') : '')}
         slotProps={{ textField: { fullWidth: true, sx: LIKE_OTHER_FIELDS, error: Boolean(error), helperText: error?.message } }}
       />

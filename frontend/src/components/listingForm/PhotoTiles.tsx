@@ -48,16 +48,20 @@ export const PhotoTile = ({ photo, index, last, fault, onMove, onRemove }: Photo
 }
 
 /** A photo that is on its way, or that failed. */
-export const UploadTile = ({ upload: { key, file: { name }, percent, fault }, uploader }: { upload: Upload, uploader: Uploader }): ReactElement => (
+export const UploadTile = ({ upload: { key, file: { name }, percent, fault, refused }, uploader }: { upload: Upload, uploader: Uploader }): ReactElement => (
   <Box component="li" sx={TILE}>
     <Box sx={{ flex: 1, display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', alignContent: 'center', gap: 1, minHeight: 96, p: 1.5, bgcolor: COLOURS.wash }}>
-      <Typography variant="body2" noWrap>{name}</Typography>
       {fault
-        ? <div role="alert"><FieldFault message={fault} /></div>
-        : <LinearProgress aria-label={formWords('uploading', { name })} variant={percent < 100 ? 'determinate' : 'indeterminate'} value={percent} />}
+        ? <div role="alert"><Typography variant="body2" sx={{ overflowWrap: 'anywhere' }}>{name}</Typography><FieldFault message={fault} /></div>
+        : (
+            <>
+              <Typography variant="body2" noWrap>{name}</Typography>
+              <LinearProgress aria-label={formWords('uploading', { name })} variant={percent < 100 ? 'determinate' : 'indeterminate'} value={percent} />
+            </>
+          )}
     </Box>
     <Box sx={BUTTONS}>
-      {fault && <IconButton aria-label={formWords('retryUpload', { name })} onClick={() => uploader.retry(key)}><Refresh /></IconButton>}
+      {fault && !refused && <IconButton aria-label={formWords('retryUpload', { name })} onClick={() => uploader.retry(key)}><Refresh /></IconButton>}
       <IconButton aria-label={formWords('cancelUpload', { name })} onClick={() => uploader.remove(key)} sx={{ ml: 'auto' }}><DeleteOutlined /></IconButton>
     </Box>
   </Box>

@@ -5,9 +5,11 @@ import Button from '@mui/material/Button'
 import Typography from '@mui/material/Typography'
 import { useRef, useState, type ChangeEvent, type DragEvent, type ReactElement } from 'react'
 import { useController } from 'react-hook-form'
+import { useSite } from '@latchkey/client/api/useSite'
 import type { TypedListing } from '@latchkey/client/listings/form'
 import type { Uploader } from '@latchkey/client/listings/uploads'
 import { formWords } from '@latchkey/client/listings/words'
+import { formatFileSize } from '@latchkey/contract/lang/listingFaults'
 import { LIMITS } from '@latchkey/contract/limits'
 import { FieldFault } from './FieldFault'
 import { PhotoTile, UploadTile } from './PhotoTiles'
@@ -19,6 +21,7 @@ const limit = LIMITS.photosPerListing
 export const PhotosSection = ({ uploader }: { uploader: Uploader }): ReactElement => {
   const { field: { value: photos, onChange }, formState: { errors } } = useController<TypedListing, 'photos'>({ name: 'photos' })
   const uploads = uploader.useUploads()
+  const site = useSite()
   const [news, setNews] = useState('')
   const picker = useRef<HTMLInputElement>(null)
 
@@ -69,7 +72,9 @@ export const PhotosSection = ({ uploader }: { uploader: Uploader }): ReactElemen
         <div>
           <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5, p: 2, border: '1px dashed', borderColor: errors.photos ? 'error.main' : 'text.secondary', borderRadius: 1 }}>
             <Button variant="outlined" startIcon={<AddPhotoAlternateOutlined />} onClick={() => picker.current?.click()}>{formWords('addPhotos')}</Button>
-            <Typography variant="body2" color="textSecondary">{formWords('dropPhotos', { limit })}</Typography>
+            <Typography variant="body2" color="textSecondary">
+              {formWords('dropPhotos', { limit })} {site && formWords('photoSize', { size: formatFileSize(site.maxPhotoBytes) })}
+            </Typography>
             <input ref={picker} type="file" accept={ACCEPTED} multiple hidden onChange={pick} />
           </Box>
           <FieldFault message={errors.photos?.message} />

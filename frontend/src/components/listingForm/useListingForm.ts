@@ -1,14 +1,14 @@
 import { toNestErrors } from '@hookform/resolvers'
-import { nanoid } from 'nanoid'
 import { useEffect, useRef, useState } from 'react'
 import { useForm, type Path, type Resolver, type UseFormReturn } from 'react-hook-form'
 import { useNavigate } from 'react-router'
 import { toApiError } from '@latchkey/client/api/ApiError'
-import { byFormField, readListing, typedListingOf, type ListingBody, type TypedListing } from '@latchkey/client/listings/form'
+import type { Editor } from '@latchkey/client/listings/editor'
+import { byFormField, readListing, type ListingBody, type TypedListing } from '@latchkey/client/listings/form'
 import { knownLocation } from '@latchkey/client/listings/location'
-import { previewListing, saveListing } from '@latchkey/client/listings/ownListings'
+import type { Choices, Clash } from '@latchkey/client/listings/merge'
+import { previewListing } from '@latchkey/client/listings/ownListings'
 import { reasonOf } from '@latchkey/client/listings/reasonOf'
-import { keepUnsavedForm, unsavedForm } from '@latchkey/client/listings/unsavedForms'
 import { createUploader, type Uploader } from '@latchkey/client/listings/uploads'
 import { formWords } from '@latchkey/client/listings/words'
 import { currentUser } from '@latchkey/client/session/session'
@@ -20,8 +20,6 @@ export type Intent = 'preview' | 'save' | 'publish'
 export interface ListingFormState {
   form: UseFormReturn<TypedListing, unknown, ListingBody>
   uploader: Uploader
-  /** True if the form opened with unsaved typing in it. */
-  restored: boolean
   /** The button that was pressed last. */
   intent: Intent
   submit: (intent: Intent) => Promise<void>
@@ -29,19 +27,19 @@ export interface ListingFormState {
   trouble?: string
   preview?: Listing
   closePreview: () => void
+  /** What was changed both here and elsewhere, while the landlord is being asked about it. */
+  clashes: Clash[]
+  settle: (choices: Choices) => void
+  closeClashes: () => void
 }
 
 const asErrors = (faults: FieldErrors): Record<string, { type: string, message: string }> =>
   Object.fromEntries(Object.entries(faults).map(([path, message]) => [path, { type: 'rule', message }]))
 
 /** The state of the form that creates or edits a listing. */
-export const useListingForm = (listing: Listing | undefined): ListingFormState => {
-  const id = listing?.id
+export const useListingForm = (editor: Editor): ListingFormState => {
   const navigate = useNavigate()
-  const [user] = useState(currentUser)
-  const [unsaved] = useState(() => unsavedForm(id))
-  // Not kept with the typing, or a second tab could save over the first one's listing.
-  const [clientId] = useState(() => nanoid())
+  const [clashes, setClashes] = useState<Clash[]>([])
   const [intent, setIntent] = useState<Intent>('save')
   const [trouble, setTrouble] = useState<string>()
   const [preview, setPreview] = useState<Listing>()
@@ -51,7 +49,7 @@ export const useListingForm = (listing: Listing | undefined): ListingFormState =
     const read = readListing({ ...typed, displayName: currentUser()?.displayName ?? typed.displayName }, judgedAs.current, knownLocation(typed.postcode))
     return read.ok ? { values: read.value, errors: {} } : { values: {}, errors: toNestErrors(asErrors(read.fields), options) }
   }
-  const form = useForm({ resolver, defaultValues: unsaved ?? typedListingOf(listing), shouldFocusError: false })
+  const form = useForm({ resolver, defaultValues: editor.typed(), shouldFocusError: false })
 
   const [uploader] = useState(() => createUploader((photo) => {
     form.setValue('photos', [...form.getValues('photos'), photo], { shouldValidate: form.formState.isSubmitted })
@@ -60,36 +58,31 @@ export const useListingForm = (listing: Listing | undefined): ListingFormState =
   // A save that was held up by uploads stops saying so once they are done.
   useEffect(() => uploader.useUploads.subscribe((uploads) => uploads.length === 0 && setTrouble(undefined)), [uploader])
 
+  // The form changes its values in place, so the editor gets a copy.
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: ({ values }) => editor.type(structuredClone(values)) }), [form, editor])
   useEffect(() => {
-    let kept = JSON.stringify(form.getValues())
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        const typed = JSON.stringify(values)
-        // A change that lands just after signing out must not put the address back on the device.
-        if (typed !== kept && currentUser()?.id === user?.id) {
-          kept = typed
-          keepUnsavedForm(id, JSON.parse(typed))
-        }
-      },
-    })
-  }, [form, id, user])
+    window.addEventListener('pagehide', editor.keepAgain)
+    return () => {
+      window.removeEventListener('pagehide', editor.keepAgain)
+      editor.keepAgain()
+    }
+  }, [editor])
 
-  const send = async (wanted: Intent, body: ListingBody): Promise<void> => {
-    const displayName = form.getValues('displayName')
-    if (wanted === 'preview') {
-      setPreview(await previewListing({ id, body, displayName }))
-      return
-    }
+  /** Gives true if the listing had changed elsewhere, and the save is to be tried again with those changes in it. */
+  const send = async (wanted: Intent, body: ListingBody): Promise<boolean> => {
     const [unfinished] = uploader.useUploads.getState()
-    if (unfinished) {
+    if (wanted === 'preview') {
+      setPreview(await previewListing({ listing: editor.listing(), body, displayName: form.getValues('displayName') }))
+    } else if (unfinished) {
       setTrouble(formWords(unfinished.fault ? 'failedUploads' : 'stillUploading'))
-      return
+    } else if (editor.clashes().length > 0) {
+      setClashes(editor.clashes())
+    } else if (await editor.save(body, wanted === 'publish') === 'behind') {
+      return true
+    } else {
+      await navigate('/my-listings')
     }
-    const status = wanted === 'publish' ? 'live' : id ? undefined : 'draft'
-    await saveListing({ id, status, body: id ? body : { ...body, clientId }, displayName })
-    keepUnsavedForm(id)
-    await navigate('/my-listings')
+    return false
   }
 
   const showRefusal = (error: unknown): void => {
@@ -99,12 +92,28 @@ export const useListingForm = (listing: Listing | undefined): ListingFormState =
     setTrouble(formWords('notSaved', { reason: reasonOf(error) }))
   }
 
-  const submit = (wanted: Intent): Promise<void> => {
+  const submit = async (wanted: Intent): Promise<void> => {
     setIntent(wanted)
     setTrouble(undefined)
-    judgedAs.current = wanted === 'publish' || (wanted === 'save' && listing?.status === 'live') ? 'live' : 'draft'
-    return form.handleSubmit((body) => send(wanted, body).catch(showRefusal))()
+    judgedAs.current = wanted === 'publish' || (wanted === 'save' && editor.listing()?.status === 'live') ? 'live' : 'draft'
+    let behind = false
+    await form.handleSubmit((body) => send(wanted, body).then((again) => void (behind = again), showRefusal))()
+    if (behind) {
+      await resubmit(wanted)
+    }
   }
 
-  return { form, uploader, restored: Boolean(unsaved), intent, submit, trouble, preview, closePreview: () => setPreview(undefined) }
+  const resubmit = (wanted: Intent): Promise<void> => {
+    form.reset(editor.typed(), { keepSubmitCount: true, keepIsSubmitted: true })
+    return submit(wanted)
+  }
+
+  const closeClashes = (): void => setClashes([])
+  const settle = (choices: Choices): void => {
+    closeClashes()
+    editor.settle(choices)
+    void resubmit(intent)
+  }
+
+  return { form, uploader, intent, submit, trouble, preview, closePreview: () => setPreview(undefined), clashes, settle, closeClashes }
 }

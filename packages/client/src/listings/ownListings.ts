@@ -4,12 +4,13 @@ import type { OwnerStatus } from '@latchkey/contract/rules/listingRules'
 import type { AddressHolder, OwnListing } from '@latchkey/contract/schemas/listingDesk'
 import type { Listing, ListingOrWithheld } from '@latchkey/contract/schemas/listingViews'
 import { api } from '../api/api'
+import { toApiError } from '../api/ApiError'
 import { queryClient } from '../cache/queryClient'
 import { usePagedList } from '../cache/usePagedList'
 import { platform } from '../platform'
 import { currentUser, setUser } from '../session/session'
 import type { ListingBody } from './form'
-import { keepUnsavedForm } from './unsavedForms'
+import { forgetUnsavedForms } from './unsavedForms'
 import { deskWords } from './words'
 
 export const useOwnListings = (status?: ListingStatus): UseInfiniteQueryResult<OwnListing[]> =>
@@ -18,9 +19,15 @@ export const useOwnListings = (status?: ListingStatus): UseInfiniteQueryResult<O
 export const useAddressHolders = (id: string): UseInfiniteQueryResult<AddressHolder[]> =>
   usePagedList(['addressHolders', id], (cursor, signal) => api('GET /listings/:id/contacts', { params: { id }, query: { cursor }, signal }))
 
-/** A listing to edit. It is never cached, since saving an old copy would undo newer changes. */
+/** A listing to edit. It is never cached, so that the form starts from what is saved now. */
 export const useListingToEdit = (id: string): UseQueryResult<ListingOrWithheld> =>
   useQuery({ queryKey: ['listingToEdit', id], queryFn: ({ signal }) => api('GET /listings/:id', { params: { id }, signal }), gcTime: 0, staleTime: Infinity })
+
+/** A listing as it is now, or nothing if it has been deleted. */
+export const fetchOwnListing = (id: string): Promise<Listing | undefined> => api('GET /listings/:id', { params: { id } }).then(
+  (listing) => listing.withheld ? undefined : listing,
+  (error: unknown) => toApiError(error).status === 404 ? undefined : Promise.reject(error),
+)
 
 /** A home can be in any cached list or page, so all of them are refreshed. */
 const confirm = async (outcome: OwnerStatus | 'saved' | 'deleted'): Promise<void> => {
@@ -28,30 +35,29 @@ const confirm = async (outcome: OwnerStatus | 'saved' | 'deleted'): Promise<void
   await queryClient.invalidateQueries({ predicate: ({ queryKey: [kind] }) => !['postcode', 'mapNames', 'listingToEdit'].includes(String(kind)) })
 }
 
-export interface ListingSave {
-  /** The listing being edited, if any. */
-  id?: string
+interface ListingSave {
+  /** The copy that was edited. A new listing has none. */
+  listing?: Listing
   body: ListingBody
   displayName: string
-  /** Left out to keep the status as it is. */
-  status?: 'draft' | 'live'
 }
 
-/** Saves the form, and first the landlord's name if they have none. */
-export const saveListing = async ({ id, body, displayName, status }: ListingSave): Promise<Listing> => {
+/** Saves the form, and first the landlord's name if they have none. Only a draft is published, so a home that was let meanwhile stays let. */
+export const saveListing = async ({ listing, body, displayName, clientId, publish }: ListingSave & { clientId: string, publish: boolean }): Promise<Listing> => {
   if (!currentUser()?.displayName) {
     setUser(await api('PATCH /me', { body: { displayName } }))
   }
-  const listing = id
-    ? await api('PATCH /listings/:id', { params: { id }, body: { ...body, status } })
-    : await api('POST /listings', { body: { ...body, status } })
-  void confirm(status ?? 'saved')
-  return listing
+  const status = publish && (listing?.status ?? 'draft') === 'draft' ? 'live' : undefined
+  const saved = listing
+    ? await api('PATCH /listings/:id', { params: { id: listing.id }, body: { ...body, status, ifUpdatedAt: listing.updatedAt } })
+    : await api('POST /listings', { body: { ...body, status, clientId } })
+  void confirm(status ?? (listing ? 'saved' : 'draft'))
+  return saved
 }
 
 /** The form as a stranger would see it, under the name that a first listing is about to give. */
-export const previewListing = async ({ id, body, displayName }: ListingSave): Promise<Listing | undefined> => {
-  const home = await api('POST /listings/preview', { body: { ...body, id } })
+export const previewListing = async ({ listing, body, displayName }: ListingSave): Promise<Listing | undefined> => {
+  const home = await api('POST /listings/preview', { body: { ...body, id: listing?.id } })
   return home.withheld ? undefined : { ...home, owner: { ...home.owner, displayName: currentUser()?.displayName ?? displayName } }
 }
 
@@ -62,6 +68,6 @@ export const changeStatus = async (id: string, status: OwnerStatus): Promise<voi
 
 export const deleteDraft = async (id: string): Promise<void> => {
   await api('DELETE /listings/:id', { params: { id } })
-  keepUnsavedForm(id)
+  forgetUnsavedForms(id)
   await confirm('deleted')
 }

@@ -56,6 +56,7 @@ export const formWords = defineWords({
   doorNumbers: 'Check that no photo shows the door number, a street sign or a letter. We can\'t hide those for you.',
   addPhotos: 'Add photos',
   dropPhotos: 'or drop them here. Up to %{limit}, as JPEG, PNG, WebP, AVIF or HEIC.',
+  photoSize: 'At most %{size} each.',
   tooManyPhotos: { one: 'A listing can have %{limit} photos, so 1 was left out.', other: 'A listing can have %{limit} photos, so %{count} were left out.' },
   cover: 'Cover',
   photoNumber: 'Photo %{number}',
@@ -100,6 +101,21 @@ export const formWords = defineWords({
   saveChanges: 'Save changes',
   checkFields: 'Check the fields that are marked in red.',
   notSaved: '%{reason} Nothing that you typed has been lost.',
+})
+
+/** The words of the choice between two edits of one listing. */
+export const clashWords = defineWords({
+  title: 'This listing was also changed somewhere else',
+  note: 'It was saved from another tab or device while you were editing. Choose what to keep where you both changed the same thing. Every other change is kept.',
+  both: 'Both sets of changes',
+  typed: 'What you have here',
+  saved: 'What was saved',
+  save: 'Save these',
+  empty: 'Nothing',
+  yes: 'Yes',
+  no: 'No',
+  pin: 'pin at %{lat}, %{lng}',
+  photos: { zero: 'No photos', one: '1 photo', other: '%{count} photos' },
 })
 
 /** What to write in each free-text field of the material information. */

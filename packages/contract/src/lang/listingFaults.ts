@@ -14,5 +14,11 @@ export const listingFaults = defineWords({
   needsPhoto: 'Add at least one photo to publish this home.',
   needsOptions: 'Give at least two different answers to choose from.',
   pinTooFar: 'The pin must be within %{miles} miles of the postcode.',
-  photoTooLarge: 'This photo is larger than the limit of %{megabytes} MB.',
+  photoTooLarge: 'This photo is larger than the limit of %{size}.',
+  megabytes: '%{megabytes} MB',
 })
+
+const MEGABYTE = 1024 * 1024
+
+/** A limit on a file's size, as people are told it. */
+export const formatFileSize = (bytes: number): string => listingFaults('megabytes', { megabytes: Number((bytes / MEGABYTE).toPrecision(3)) })

@@ -1,6 +1,6 @@
 import { pageOf, pageQuerySchema } from '../schemas/common'
 import { addressHolderSchema, locateSchema, locationSchema, ownListingSchema, ownListingsQuerySchema } from '../schemas/listingDesk'
-import { listingChangesSchema, listingPreviewSchema, newListingSchema } from '../schemas/listingInput'
+import { listingEditSchema, listingPreviewSchema, newListingSchema } from '../schemas/listingInput'
 import { listingOrWithheldSchema, listingSchema, photoSchema } from '../schemas/listingViews'
 import type { RouteTable } from './spec'
 
@@ -9,7 +9,7 @@ export const listingRoutes = {
   'POST /listings': { summary: 'Lists a home, as a draft or live', access: 'member', body: newListingSchema, reply: listingSchema },
   'POST /listings/locate': { summary: 'Where a postcode is, which is posted so that it stays out of URLs', access: 'member', body: locateSchema, reply: locationSchema },
   'POST /listings/preview': { summary: 'An unsaved listing as a stranger would see it', access: 'member', body: listingPreviewSchema, reply: listingOrWithheldSchema },
-  'PATCH /listings/:id': { summary: 'Edits your listing, or changes its status', access: 'member', body: listingChangesSchema, reply: listingSchema },
+  'PATCH /listings/:id': { summary: 'Edits your listing, or changes its status', access: 'member', body: listingEditSchema, reply: listingSchema },
   'DELETE /listings/:id': { summary: 'Deletes your draft', access: 'member' },
   'GET /listings/:id/contacts': { summary: 'Who has your listing\'s address, and since when', access: 'member', query: pageQuerySchema, reply: pageOf(addressHolderSchema) },
   'GET /me/listings': { summary: 'Your listings, newest first', access: 'member', query: ownListingsQuerySchema, reply: pageOf(ownListingSchema) },

@@ -7,7 +7,7 @@ export const systemRoutes = {
   'GET /site': {
     summary: 'How this server is set up, as far as its screens need to know',
     access: 'public',
-    reply: z.object({ publicUrl: z.string(), operator: z.string().optional(), demo: z.boolean(), mailToOutbox: z.boolean() }),
+    reply: z.object({ publicUrl: z.string(), operator: z.string().optional(), demo: z.boolean(), mailToOutbox: z.boolean(), maxPhotoBytes: z.int() }),
   },
   'GET /openapi.json': { summary: 'This document', access: 'public', reply: z.record(z.string(), z.unknown()) },
 } as const satisfies RouteTable

@@ -85,8 +85,11 @@ const fields = z.object({
   status: z.enum(OWNER_STATUSES),
 })
 
-export const listingChangesSchema = fields.partial()
-export type ListingChanges = z.output<typeof listingChangesSchema>
+export const listingEditSchema = fields.partial().extend({
+  ifUpdatedAt: z.iso.datetime({ offset: true }).optional().describe('The `updatedAt` of the copy that was edited. If the listing has changed since, the answer is 409 and nothing is saved.'),
+})
+export type ListingEdit = z.output<typeof listingEditSchema>
+export type ListingChanges = Omit<ListingEdit, 'ifUpdatedAt'>
 
 export const newListingSchema = fields.extend({
   advertiser: fields.shape.advertiser.default('landlord'),
@@ -98,7 +101,7 @@ export const newListingSchema = fields.extend({
   material: fields.shape.material.default({}),
   questions: fields.shape.questions.default([]),
   status: z.enum(['draft', 'live']).default('draft'),
-  clientId: z.string().min(1).max(64).optional().describe('Sending the same one again edits the first listing, so a retry makes no second.'),
+  clientId: z.string().min(1).max(64).optional().describe('Sending the same one again edits the first listing, so a retry makes no second. After any other edit it gets 409.'),
 })
 export type NewListing = z.output<typeof newListingSchema>
 
