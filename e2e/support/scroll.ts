@@ -7,10 +7,3 @@ export const middleText = (rows) => rows.evaluateAll((all) => all.find((row) => 
   const { top, bottom } = row.getBoundingClientRect()
   return top < innerHeight * 0.6 && bottom > innerHeight * 0.5
 })?.textContent)
-
-/** Taps a row before its list has come to rest. react-native-web reports the end of a scroll on a 100 ms timer, which then fires under the next screen. */
-export const tapWhileMoving = (row, list) => row.evaluate((row, list) => {
-  list.dispatchEvent(new Event('scroll'))
-  row.click()
-  return new Promise((resolve) => setTimeout(resolve, 300))
-}, list)
