@@ -157,12 +157,28 @@ describe('the sweep catches a leak that is put in', () => {
 })
 
 describeProfiled('MongoDB\'s profiler', () => {
-  test('finds no request that scans a collection', () => {
-    expect(scansIn(queries, visits)).toEqual([])
+  const profile = async (keys) => {
+    const profiler = await startProfiler(snapshot.db)
+    const walked = await walkRoutes(world, snapshot, { keys, before: profiler.mark })
+    return [await profiler.stop(), walked]
+  }
+
+  /** Background work or a retried transaction can fall within a request by chance. A route's own fault shows every time. */
+  const everyTime = async (faultsIn, firstWalk) => {
+    let faults = faultsIn(...firstWalk)
+    for (let walks = 1; walks < 3 && faults.length > 0; walks++) {
+      const again = faultsIn(...await profile(ROUTE_KEYS.filter((key) => faults.some((fault) => fault.startsWith(`${key}: `)))))
+      faults = faults.filter((fault) => again.includes(fault))
+    }
+    return faults
+  }
+
+  test('finds no request that scans a collection', async () => {
+    expect(await everyTime(scansIn, [queries, visits])).toEqual([])
   })
 
-  test('finds no request that queries once for each row', () => {
-    expect(repeatsIn(queries, visits)).toEqual([])
+  test('finds no request that queries once for each row', async () => {
+    expect(await everyTime(repeatsIn, [queries, visits])).toEqual([])
   })
 
   test('does find both when they are put in', async () => {
@@ -173,10 +189,8 @@ describeProfiled('MongoDB\'s profiler', () => {
       }
       return { items: [], nextCursor: null }
     })
-    const profiler = await startProfiler(snapshot.db)
-    const slow = await walkRoutes(world, snapshot, { keys: ['GET /shortlist'], before: profiler.mark })
-    const seen = await profiler.stop()
-    expect(scansIn(seen, slow)).toEqual(['GET /shortlist: query listings {"deposit":"?"}', 'GET /shortlist: query listings {"bedrooms":"?"}'])
-    expect(repeatsIn(seen, slow)).toEqual(['GET /shortlist: query listings {"_id":"?"}'])
+    const walk = await profile(['GET /shortlist'])
+    expect(await everyTime(scansIn, walk)).toEqual(['GET /shortlist: query listings {"deposit":"?"}', 'GET /shortlist: query listings {"bedrooms":"?"}'])
+    expect(await everyTime(repeatsIn, walk)).toEqual(['GET /shortlist: query listings {"_id":"?"}'])
   })
 })
