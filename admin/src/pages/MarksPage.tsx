@@ -19,7 +19,7 @@ const COLUMNS: GridColDef<Mark>[] = [
 const idOf = ({ account }: Mark): string => account.ref
 
 const MarksPage = (): ReactElement => {
-  const list = usePagedList(['admin', 'marks'], (_cursor, signal) => api('GET /admin/marks', { signal }))
+  const list = usePagedList(['admin', 'marks'], (cursor, signal) => api('GET /admin/marks', { query: { cursor }, signal }))
   return (
     <Screen title={words('marks')}>
       <Typography color="textSecondary">{words('marksHint')}</Typography>

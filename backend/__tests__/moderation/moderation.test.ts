@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { jest } from '@jest/globals'
+import { EnquiryRefusals } from '@/models/EnquiryRefusals'
 import { Listing } from '@/models/Listing'
 import { Suspension } from '@/models/Suspension'
 import { maskForModerators } from '@/services/moderation/masking'
@@ -254,4 +255,15 @@ test('an account that keeps reaching the enquiry limit is listed until its mark 
   await moderator.post(`/admin/accounts/${renter.id}/clear-mark`, { reason: 'A keen renter.' }).expect(204)
   expect((await read('/admin/marks')).items).toEqual([])
   expect(await noticesTo(renter)).toEqual([])
+})
+
+test('marked accounts come a page at a time, and none is skipped where times tie', async () => {
+  const keys = [...'edcba'].map((digit) => digit.repeat(64))
+  const lastAt = new Date()
+  await EnquiryRefusals.insertMany(keys.map((_id) => ({ _id, count: 5, marked: true, lastAt, expiresAt: new Date(Date.now() + 86_400_000) })))
+  const first = await read('/admin/marks?limit=3')
+  const second = await read(`/admin/marks?limit=3&cursor=${first.nextCursor}`)
+  expect([first, second].map(({ items }) => items.map(({ account }) => account.ref))).toEqual([keys.slice(0, 3), keys.slice(3)])
+  expect(second.nextCursor).toBeNull()
+  await moderator.get(`/admin/audit?cursor=${first.nextCursor}`).expect(400)
 })

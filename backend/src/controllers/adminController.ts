@@ -20,6 +20,6 @@ export const adminController: Controller<typeof adminRoutes> = {
   'POST /admin/accounts/:ref/suspend': ({ caller, params, body }) => suspend(caller, params.ref, body),
   'POST /admin/accounts/:ref/reinstate': ({ caller, params, body }) => reinstate(caller, params.ref, body),
   'POST /admin/accounts/:ref/clear-mark': ({ caller, params, body }) => clearMark(caller, params.ref, body),
-  'GET /admin/marks': listMarks,
+  'GET /admin/marks': ({ query }) => listMarks(query),
   'GET /admin/audit': ({ query }) => readAuditLog(query),
 }

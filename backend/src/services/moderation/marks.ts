@@ -1,8 +1,8 @@
 // An enquiry reveals an address, so an account that keeps reaching the enquiry limit may be gathering them.
 import type * as z from 'zod'
-import { LIMITS } from '@latchkey/contract/limits'
-import type { Page } from '@latchkey/contract/schemas/common'
+import type { Page, PageQuery } from '@latchkey/contract/schemas/common'
 import type { Action, markSchema } from '@latchkey/contract/schemas/moderation'
+import { olderThan, toPage } from '@/database/paging'
 import { conflict } from '@/errors'
 import { moderationWords } from '@/lang/moderation'
 import { EnquiryRefusals } from '@/models/EnquiryRefusals'
@@ -11,11 +11,11 @@ import { findPerson } from './accounts'
 import { act } from './act'
 import { followLeads, leadOfRef, partyView } from './people'
 
-/** The latest marks. Clearing these brings up any older ones. */
-export const listMarks = async (): Promise<Page<z.input<typeof markSchema>>> => {
-  const items = await EnquiryRefusals.find({ marked: true }).sort({ lastAt: -1, _id: -1 }).limit(LIMITS.maxPageSize).lean()
+export const listMarks = async ({ cursor, limit }: PageQuery): Promise<Page<z.input<typeof markSchema>>> => {
+  const rows = await EnquiryRefusals.find({ marked: true, ...olderThan('lastAt', cursor, 'emailKey') }).sort({ lastAt: -1, _id: -1 }).limit(limit + 1).lean()
+  const { items, nextCursor } = toPage(rows, 'lastAt', limit)
   const people = await followLeads(items.map(({ _id, userId }) => ({ id: userId, key: _id })))
-  return { items: items.map(({ _id, count, lastAt }, index) => ({ account: partyView(people[index] ?? { key: _id }), refusals: count, lastAt })), nextCursor: null }
+  return { items: items.map(({ _id, count, lastAt }, index) => ({ account: partyView(people[index] ?? { key: _id }), refusals: count, lastAt })), nextCursor }
 }
 
 export const clearMark = async (caller: Caller, ref: string, input: Action): Promise<void> => {

@@ -34,6 +34,6 @@ export const adminRoutes = {
   'POST /admin/accounts/:ref/suspend': { summary: 'Suspends someone, even if they have closed their account', access, body: actionSchema },
   'POST /admin/accounts/:ref/reinstate': { summary: 'Ends a suspension', access, body: actionSchema },
   'POST /admin/accounts/:ref/clear-mark': { summary: 'Clears the mark for gathering addresses', access, body: actionSchema },
-  'GET /admin/marks': { summary: 'The latest 100 accounts to keep reaching the enquiry limit', access, reply: pageOf(markSchema) },
+  'GET /admin/marks': { summary: 'The accounts that keep reaching the enquiry limit, latest first', access, query: pageQuerySchema, reply: pageOf(markSchema) },
   'GET /admin/audit': { summary: 'What moderators have done, newest first', access, query: auditQuerySchema, reply: pageOf(auditEntrySchema) },
 } as const satisfies RouteTable
