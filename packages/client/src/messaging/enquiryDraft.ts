@@ -1,5 +1,6 @@
 import { ukToday } from '@latchkey/contract/lang/format'
 import { answerField, checkAnswers, choicesOf, ENQUIRY_LIMITS } from '@latchkey/contract/rules/answers'
+import { trimText } from '@latchkey/contract/rules/blankText'
 import { checkInput, type Checked } from '@latchkey/contract/schemas/checkInput'
 import type { Listing, Question } from '@latchkey/contract/schemas/listingViews'
 import { enquiryInputSchema, type EnquiryInput } from '@latchkey/contract/schemas/messaging'
@@ -31,7 +32,7 @@ export const readEnquiry = (draft: Draft, { id, questions }: Pick<Listing, 'id' 
     pets: draft.pets ? draft.pets === 'yes' : undefined,
   })
   const fields = { ...!input.ok && input.fields, ...!answered.ok && answered.fields }
-  if (!draft.displayName?.trim()) {
+  if (!trimText(draft.displayName ?? '')) {
     fields.displayName = words('nameNeeded')
   }
   if (fields.householdSize) {

@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid'
 import { LIMITS } from '@latchkey/contract/limits'
+import { trimText } from '@latchkey/contract/rules/blankText'
 import { editDraft, useDraft } from './drafts'
 import { sendQueue } from './live'
 import { conversationWords as words } from './words'
@@ -16,7 +17,7 @@ export interface Composer {
 export const useComposer = (conversationId: string): Composer => {
   const name = `message:${conversationId}`
   const text = useDraft(name).text ?? ''
-  const body = text.trim()
+  const body = trimText(text)
   // As the server counts, where an emoji is one character and not two.
   const over = [...body].length - LIMITS.message
   const canSend = body !== '' && over <= 0

@@ -2,6 +2,7 @@ import { defineWords } from '../lang/defineWords'
 import type { Checked, FieldErrors } from '../schemas/checkInput'
 import type { Question } from '../schemas/listingViews'
 import type { Answer } from '../schemas/messaging'
+import { trimText } from './blankText'
 
 export const ENQUIRY_LIMITS = { answer: 1_000, householdSize: 20 } as const
 
@@ -43,7 +44,7 @@ export const checkAnswers = (questions: Question[], given: GivenAnswer[]): Check
   }
   const answers = questions.flatMap((question) => {
     const [first, second] = given.filter(({ questionId }) => questionId === question.id)
-    const { value, fault } = second ? { value: undefined, fault: words('twice') } : readAnswer(question, first?.value.trim() ?? '')
+    const { value, fault } = second ? { value: undefined, fault: words('twice') } : readAnswer(question, trimText(first?.value ?? ''))
     if (fault) {
       fields[answerField(question.id)] = fault
     }

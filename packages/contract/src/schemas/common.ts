@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { LIMITS } from '../limits'
+import { trimText } from '../rules/blankText'
 
 export const ID_PATTERN = /^[0-9a-f]{24}$/
 
@@ -12,11 +13,11 @@ export const daySchema = z.iso.date('Enter a date as YYYY-MM-DD.')
 
 /** One line of a user's text: line breaks, tabs and runs of spaces become one space. */
 export const line = (min: number, max: number): z.ZodString =>
-  z.string().overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim()).min(min).max(max)
+  z.string().overwrite((text) => trimText(text.replace(/[\s\p{Cc}]+/gu, ' '))).min(min).max(max)
 
 /** A user's text that may run to several lines. */
 export const prose = (min: number, max: number): z.ZodString =>
-  z.string().overwrite((text) => text.replace(/\r\n?/g, '\n').trim()).min(min).max(max)
+  z.string().overwrite((text) => trimText(text.replace(/\r\n?/g, '\n'))).min(min).max(max)
 
 /** A number in a query string, where a blank is an error and not zero. */
 export const queryNumber = <Schema extends z.ZodType<number, number>>(schema: Schema): z.ZodType<z.output<Schema>, number> =>
