@@ -20,7 +20,6 @@ export interface StoredAuditEntry {
   expiresAt: Date
 }
 
-// Shard key: _id, hashed.
 const schema = new Schema<StoredAuditEntry>({
   action: { type: String, enum: AUDIT_ACTIONS, required: true },
   reason: { type: String, default: '' },

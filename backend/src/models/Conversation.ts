@@ -32,7 +32,6 @@ export const FIELDS_OF = {
 
 const sideFields = (): object => ({ lastMessageId: Schema.Types.ObjectId, lastMessageAt: timeNow, remindAt: Date })
 
-// Shard key: { listingId: 1 }.
 const schema = new Schema<StoredConversation>({
   listingId: listingRef,
   renterId: userRef,

@@ -20,7 +20,6 @@ export interface StoredMessage extends EnquiryDetails {
   sentAt: Date
 }
 
-// Shard key: { conversationId: 1 }.
 const schema = new Schema<StoredMessage>({
   conversationId: { type: Schema.Types.ObjectId, ref: 'Conversation', required: true },
   senderId: userRef,

@@ -25,7 +25,6 @@ export interface StoredSavedSearch extends NewAlert {
 export const BY_TILE = { tiles: 1 } as const
 export const BY_DUE = { frequency: 1, dueAt: 1 } as const
 
-// Shard key: userId.
 const schema = new Schema<StoredSavedSearch>({
   userId: userRef,
   name: { type: String, required: true },

@@ -15,7 +15,6 @@ export interface StoredSession {
   expiresAt: Date
 }
 
-// Shard key: userId.
 export const Session = model('Session', new Schema<StoredSession>({
   userId: { ...userRef, index: true },
   generation: { type: Number, default: 0 },
