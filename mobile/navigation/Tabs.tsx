@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
+import { StyleSheet, Text } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { common } from '@latchkey/client/lang/common'
 import { useUnreadTotal } from '@latchkey/client/messaging/useUnreadTotal'
@@ -17,6 +18,11 @@ import type { TabParams } from './routes'
 const Tab = createBottomTabNavigator<TabParams>()
 const BAR_HEIGHT = 58
 
+/** Five labels share a phone's width, so they follow the reader's text size only as far as they fit. */
+const label: BottomTabNavigationOptions['tabBarLabel'] = ({ children, color, position }) => (
+  <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3} style={[styles.label, position === 'beside-icon' && styles.beside, { color }]}>{children}</Text>
+)
+
 const tab = (title: string, chosen: GlyphName, other: GlyphName, unread: number = 0): BottomTabNavigationOptions => ({
   title,
   tabBarIcon: ({ focused, color }) => <Glyph name={focused ? chosen : other} size={24} colour={color} />,
@@ -30,7 +36,7 @@ export const Tabs = (): ReactElement => {
   return (
     <Tab.Navigator
       screenLayout={underOfflineBanner}
-      screenOptions={{ tabBarInactiveTintColor: colours.onSurfaceVariant, tabBarStyle: { height: BAR_HEIGHT + bottom }, tabBarLabelStyle: { fontSize: 12 }, headerTitleStyle: { fontWeight: '700' } }}
+      screenOptions={{ tabBarInactiveTintColor: colours.onSurfaceVariant, tabBarStyle: { height: BAR_HEIGHT + bottom }, tabBarLabel: label, headerTitleStyle: { fontWeight: '700' } }}
     >
       <Tab.Screen name="Search" component={SearchScreen} options={tab(common('search'), 'magnify', 'magnify')} />
       <Tab.Screen name="Shortlist" component={ShortlistScreen} options={tab(common('shortlist'), 'heart', 'heart-outline')} />
@@ -40,3 +46,5 @@ export const Tabs = (): ReactElement => {
     </Tab.Navigator>
   )
 }
+
+const styles = StyleSheet.create({ label: { fontSize: 12, fontWeight: '500' }, beside: { marginStart: 6 } })
