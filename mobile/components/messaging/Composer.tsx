@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 import { useComposer } from '@latchkey/client/messaging/useComposer'
 import { conversationWords as words } from '@latchkey/client/messaging/words'
@@ -10,11 +10,18 @@ import { RADIUS, TOUCH_TARGET, useColours } from '@/theme'
 export const Composer = ({ conversationId }: { conversationId: string }): ReactElement => {
   const colours = useColours()
   const { text, setText, canSend, send, fault } = useComposer(conversationId)
+  const input = useRef<TextInput>(null)
+  const submit = (): void => {
+    send()
+    // Send is now disabled, and would drop the focus.
+    input.current?.focus()
+  }
   return (
     <>
       {fault && <ErrorText>{fault}</ErrorText>}
       <View style={styles.row}>
         <TextInput
+          ref={input}
           multiline
           aria-label={words('input')}
           placeholder={words('input')}
@@ -23,7 +30,7 @@ export const Composer = ({ conversationId }: { conversationId: string }): ReactE
           onChangeText={setText}
           style={[styles.input, GROWING_INPUT, { borderColor: fault ? colours.error : colours.outline, color: colours.onSurface }]}
         />
-        <RoundButton icon="send" label={words('send')} colour={colours.primary} disabled={!canSend} onPress={send} />
+        <RoundButton icon="send" label={words('send')} colour={colours.primary} disabled={!canSend} onPress={submit} />
       </View>
     </>
   )
