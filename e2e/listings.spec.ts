@@ -179,6 +179,9 @@ test('a half-filled form can be discarded, and is wiped for another account and 
 
   await site.goto('/account')
   await press(site.getByRole('main'), 'Sign out')
+  await expect(site.getByRole('dialog')).toContainText('unsaved work on a listing')
+  await inspect(site, 'site-sign-out-unsent')
+  await press(site.getByRole('dialog'), 'Sign out anyway')
   await expect.poll(() => stored(site)).not.toContain('Alder')
 })
 

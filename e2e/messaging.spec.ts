@@ -148,6 +148,7 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
     await write(page, 'From the first tab')
     await page.context().setOffline(false)
     await expect.poll(received).toEqual(['From the second tab', 'From the first tab'])
+    await expect(bubble(page, 'From the first tab')).toContainText('Sent')
 
     const account = await page.context().newPage()
     await account.goto(`${root}/account`)
@@ -191,6 +192,7 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
     await write(page, 'That is a lot of replies')
     await expect(bubble(page, 'That is a lot')).toContainText('Sent')
     await expect(bubble(page, 'That is a lot')).toBeInViewport()
+    await expect(input(page)).toBeFocused()
 
     await landlord.delete('/account').expect(204)
     await page.reload()
@@ -270,7 +272,7 @@ test('a landlord reads the answers, replies by keyboard and narrows the inbox to
   await expect(site.getByRole('link', { name: /^Sam Patel/ })).toHaveCount(1)
 })
 
-test('signing out wipes unsent messages and drafts, so the next person never sends them', async ({ app, server }) => {
+test('signing out asks before it wipes unsent messages and drafts, so the next person never sends them', async ({ app, server }) => {
   await app.routeWebSocket('**/ws', (line) => line.close())
   const [{ home, received }] = await Promise.all([homeToLet(server), signInToApp(app, server)])
   await app.goto(`/app/homes/${home.id}/enquire`)
@@ -282,8 +284,13 @@ test('signing out wipes unsent messages and drafts, so the next person never sen
   await input(app).fill('Never finished')
   await app.goto('/app/account')
   const stored = () => app.evaluate(() => JSON.stringify(localStorage))
+  await button(app, 'Sign out').first().click()
+  await expect(app.getByText('only on this device: 1 unsent message, 1 half-written message.')).toBeVisible()
+  await inspect(app, 'app-sign-out-unsent')
+  await button(app, 'Cancel').click()
   expect(await stored()).toMatch(/Never sent/)
   await button(app, 'Sign out').first().click()
+  await button(app, 'Sign out anyway').click()
   await expect.poll(stored).not.toMatch(/Never|Alder/)
   expect(await received()).toEqual([])
 })

@@ -4,18 +4,19 @@ import { Linking, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { refreshAccountLists, useAccountLists } from '@latchkey/client/account/lists'
 import { PREFERENCES } from '@latchkey/client/account/useProfile'
+import { useSignOut } from '@latchkey/client/account/useSignOut'
 import { accountWords } from '@latchkey/client/account/words'
 import { serverUrl } from '@latchkey/client/api/serverUrl'
 import { common } from '@latchkey/client/lang/common'
 import { useUser } from '@latchkey/client/session/session'
 import { requireSignIn } from '@latchkey/client/session/signInGate'
-import { signOut } from '@latchkey/client/session/signOut'
 import type { User } from '@latchkey/contract/schemas/users'
 import { DownloadButton } from '@/components/account/DownloadButton'
 import { ListPanel } from '@/components/account/ListPanel'
 import { Hint, Panel } from '@/components/account/Panel'
 import { NameField, PreferenceSwitch } from '@/components/account/ProfileFields'
 import { Button } from '@/components/Button'
+import { ConfirmSheet } from '@/components/ConfirmSheet'
 import { NotificationsOff } from '@/components/messaging/NotificationsOff'
 import { Notice } from '@/components/Notice'
 import { ScrollScreen } from '@/components/ScrollScreen'
@@ -35,6 +36,7 @@ const MemberPanels = ({ user }: { user: User }): ReactElement => {
 
 const Account = ({ user }: { user: User }): ReactElement => {
   const navigation = useNavigation()
+  const signOut = useSignOut()
   const active = user.status === 'active'
   return (
     <>
@@ -54,7 +56,8 @@ const Account = ({ user }: { user: User }): ReactElement => {
       </Panel>
       {active && <MemberPanels user={user} />}
       <Panel title={accountWords('yourData')}><DownloadButton /></Panel>
-      <Button mode="outlined" icon="logout" onPress={signOut}>{common('signOut')}</Button>
+      <Button mode="outlined" icon="logout" onPress={signOut.press}>{common('signOut')}</Button>
+      {signOut.question && <ConfirmSheet {...signOut.question} />}
       <Button mode="outlined" danger onPress={() => navigation.navigate('CloseAccount')}>{accountWords('closeAccount')}</Button>
     </>
   )

@@ -6,11 +6,12 @@ import type { ReactElement } from 'react'
 import { Link } from 'react-router'
 import { useAccountLists } from '@latchkey/client/account/lists'
 import { PREFERENCES } from '@latchkey/client/account/useProfile'
+import { useSignOut } from '@latchkey/client/account/useSignOut'
 import { accountWords } from '@latchkey/client/account/words'
 import { common } from '@latchkey/client/lang/common'
 import { useUser } from '@latchkey/client/session/session'
-import { signOut } from '@latchkey/client/session/signOut'
 import type { User } from '@latchkey/contract/schemas/users'
+import { ConfirmDialog } from '@latchkey/web-ui/ConfirmDialog'
 import { DownloadButton } from '@/components/account/DownloadButton'
 import { ListPanel } from '@/components/account/ListPanel'
 import { Panel } from '@/components/account/Panel'
@@ -34,9 +35,11 @@ const Suspension = ({ reason }: { reason?: string }): ReactElement => (
 
 const AccountPage = (): ReactElement | null => {
   const user = useUser()
+  const signOut = useSignOut()
   const active = user?.status === 'active'
   return user && (
-    <Page title={common('account')} action={<Button variant="outlined" onClick={signOut}>{common('signOut')}</Button>}>
+    <Page title={common('account')} action={<Button variant="outlined" onClick={signOut.press}>{common('signOut')}</Button>}>
+      {signOut.question && <ConfirmDialog {...signOut.question} />}
       {!active && <Suspension reason={user.suspensionReason} />}
       <Panel title={accountWords('profile')}>
         {active && <NameField user={user} />}

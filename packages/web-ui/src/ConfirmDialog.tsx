@@ -6,22 +6,11 @@ import DialogTitle from '@mui/material/DialogTitle'
 import Typography from '@mui/material/Typography'
 import type { ReactElement, ReactNode } from 'react'
 import { messageOf } from '@latchkey/client/api/ApiError'
+import type { Confirmation } from '@latchkey/client/confirmation'
 import { common } from '@latchkey/client/lang/common'
 
-interface ConfirmDialogProps {
-  title: string
-  children: ReactNode
-  confirmLabel: string
-  danger?: boolean
-  busy?: boolean
-  error?: unknown
-  onConfirm: () => void
-  /** With none, the dialog only informs. */
-  onCancel?: () => void
-}
-
-/** Asks before something that is hard to undo. It is open for as long as it is drawn. */
-export const ConfirmDialog = ({ title, children, confirmLabel, danger, busy, error, onConfirm, onCancel }: ConfirmDialogProps): ReactElement => (
+/** It is open for as long as it is drawn. */
+export const ConfirmDialog = ({ title, children, confirmLabel, danger, busy, error, onConfirm, onCancel }: Confirmation<ReactNode>): ReactElement => (
   <Dialog open onClose={onCancel ?? onConfirm} fullWidth maxWidth="xs">
     <DialogTitle>{title}</DialogTitle>
     <DialogContent>

@@ -20,3 +20,5 @@ export const replaceUnsavedForm = (earlier: string | undefined, form?: Omit<Unsa
 }
 
 export const forgetUnsavedForms = (listingId: string): void => useForms.setState(({ forms }) => ({ forms: forms.filter((form) => form.listingId !== listingId) }))
+
+export const hasUnsavedForm = (): boolean => useForms.getState().forms.length > 0

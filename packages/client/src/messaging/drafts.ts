@@ -13,6 +13,8 @@ const find = (drafts: [string, Draft][], name: string): Draft => drafts.find(([o
 /** Typing that survives leaving the screen, a reload and the app being killed. */
 export const useDraft = (name: string): Draft => useDrafts(({ drafts }) => find(drafts, name))
 
+export const draftCount = (): number => useDrafts.getState().drafts.length
+
 /** Changes some fields of a draft, or with `null` forgets it. */
 export const editDraft = (name: string, changes: Draft | null): void => useDrafts.setState(({ drafts }) => {
   const others = drafts.filter(([other]) => other !== name)
