@@ -18,7 +18,7 @@ test('a new landlord publishes a home with photos and questions', async ({ site,
   await fillBasics(site)
   await expect(site.getByText(/Renters will see “.*Leeds”/)).toBeVisible()
   await expect(site.getByText('£300 a week')).toBeVisible()
-  await field(site, 'Description').fill('Come and see 47 Alder Road, Leeds LS6 2QT, a short walk from the park. No DSS.')
+  await field(site, 'Description (optional)').fill('Come and see 47 Alder Road, Leeds LS6 2QT, a short walk from the park. No DSS.')
   await expect(site.locator('mark')).toHaveText(['47 Alder Road', 'LS6 2QT'])
   await expect(site.getByRole('listitem').filter({ hasText: 'LS6 2QT' })).toHaveCount(1)
   await expect(site.getByText('“No DSS” turns away people on benefits.')).toBeVisible()
@@ -112,6 +112,26 @@ test('the form follows each nation\'s rules, and asks for the pin where only the
   expect(urls.filter((url) => /1YZ|2HS|1NN/i.test(url))).toEqual([])
 })
 
+test('a hurried landlord pastes a whole address, picks a studio and publishes before the photo has arrived', async ({ site, server }) => {
+  const sent = []
+  await site.route('**/api/photos', (route) => void sent.push(route))
+  await openNewForm(site, server)
+  await fillBasics(site, '')
+  await field(site, 'Full address (private)').fill('Flat 2, 47 Alder Road, Leeds, ls6 2qt')
+  await site.keyboard.press('Tab')
+  await expect(site.getByText(/Renters will see “.*Leeds”/)).toBeVisible()
+  await choose(site, 'Property type', 'Studio')
+  await addPhotos(site, [await jpeg('a.jpg', 600, '#9bb58a')])
+  await press(site, 'Publish')
+  await expect(site.getByRole('alert')).toHaveText('Wait for your photos to finish uploading.')
+  await expect.poll(() => sent.length).toBe(1)
+  await sent[0].continue()
+  await expect(site.getByRole('img', { name: 'Photo 1' })).toBeVisible()
+  await press(site, 'Publish')
+  await expect(site.getByRole('article')).toContainText('Flat 2, 47 Alder Road, Leeds, LS6 2QT')
+  expect(await ownListings(site)).toMatchObject([{ addressFull: 'Flat 2, 47 Alder Road, Leeds', bedrooms: 0 }])
+})
+
 test('a photo over the server\'s size limit is refused by name without being sent', async ({ site, server }) => {
   await site.route('**/api/site', async (route) => route.fulfill({ json: { ...await (await route.fetch()).json(), maxPhotoBytes: 1.5 * 1024 * 1024 } }))
   const sent = []
@@ -124,7 +144,7 @@ test('a photo over the server\'s size limit is refused by name without being sen
   await addPhotos(site, [small, small, small, large])
   await expect(site.getByRole('alert')).toHaveText(`${large.name}This photo is larger than the limit of 1.5 MB.`)
   await expect(site.getByRole('button', { name: /^Try .* again$/ })).toHaveCount(0)
-  await inspect(site, 'listing-form-too-large')
+  await inspect(site, 'listing-form-too-large', { fullPage: true })
   await expect.poll(() => sent.length).toBe(3)
   await Promise.all(sent.map((route) => route.continue()))
   await expect(site.getByRole('img', { name: 'Photo 3' })).toBeVisible()

@@ -26,7 +26,6 @@ export interface ListingText {
   landlordRegistration?: string
 }
 
-/** Shard key: hashed `_id`. */
 export interface StoredListing extends ListingText, HomeFacts {
   _id: Types.ObjectId
   ownerId: Types.ObjectId

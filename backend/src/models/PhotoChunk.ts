@@ -1,7 +1,7 @@
 import { model, Schema } from 'mongoose'
 import { PLAIN } from './fields'
 
-/** The bytes of a `PhotoFile`, which always fit one GridFS chunk. Shard key: hashed `files_id`. */
+/** The bytes of a `PhotoFile`, which always fit one GridFS chunk. */
 export interface StoredPhotoChunk { files_id: string, n: number, data: Buffer }
 
 const schema = new Schema<StoredPhotoChunk>({ files_id: String, n: Number, data: Buffer }, PLAIN)

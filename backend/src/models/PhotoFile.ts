@@ -1,7 +1,7 @@
 import { model, Schema, type Types } from 'mongoose'
 import { PLAIN, timeNow, userRef } from './fields'
 
-/** One size of a photo, as a file in the GridFS bucket `photos`. Shard key: hashed `_id`. */
+/** One size of a photo, as a file in the GridFS bucket `photos`. */
 export interface StoredPhotoFile {
   /** Its URL, which is random. */
   _id: string

@@ -73,7 +73,8 @@ export const PhotosSection = ({ uploader }: { uploader: Uploader }): ReactElemen
           <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5, p: 2, border: '1px dashed', borderColor: errors.photos ? 'error.main' : 'text.secondary', borderRadius: 1 }}>
             <Button variant="outlined" startIcon={<AddPhotoAlternateOutlined />} onClick={() => picker.current?.click()}>{formWords('addPhotos')}</Button>
             <Typography variant="body2" color="textSecondary">
-              {formWords('dropPhotos', { limit })} {site && formWords('photoSize', { size: formatFileSize(site.maxPhotoBytes) })}
+              <Box component="span" sx={{ '@media (hover: none)': { display: 'none' } }}>{formWords('dropPhotos')} </Box>
+              {formWords('photoKinds', { limit })} {site && formWords('photoSize', { size: formatFileSize(site.maxPhotoBytes) })}
             </Typography>
             <input ref={picker} type="file" accept={ACCEPTED} multiple hidden onChange={pick} />
           </Box>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import { useFormContext } from 'react-hook-form'
 import { toApiError } from '@latchkey/client/api/ApiError'
 import { typedListingOf, type TypedListing } from '@latchkey/client/listings/form'
-import { barePostcode, usePostcodeLocation } from '@latchkey/client/listings/location'
+import { barePostcode, splitAddress, usePostcodeLocation } from '@latchkey/client/listings/location'
 import { reasonOf } from '@latchkey/client/listings/reasonOf'
 import { formWords } from '@latchkey/client/listings/words'
 import { nationLabel } from '@latchkey/contract/lang/labels'
@@ -18,7 +18,7 @@ import { useNation, useTyped } from './useTyped'
 const LOCKED = { endAdornment: <InputAdornment position="end"><LockOutlined fontSize="small" /></InputAdornment> }
 
 export const WhereSection = ({ listing }: { listing?: Listing }): ReactElement => {
-  const { setValue, clearErrors } = useFormContext<TypedListing>()
+  const { getValues, setValue, clearErrors } = useFormContext<TypedListing>()
   const postcode = useTyped('postcode')
   const nation = useNation()
   const { data: location, error, isFetching } = usePostcodeLocation(postcode)
@@ -33,9 +33,20 @@ export const WhereSection = ({ listing }: { listing?: Listing }): ReactElement =
     }
   }
 
+  // A postcode that is left in the address would have to be typed twice, and then be shown twice.
+  const liftPostcode = (): void => {
+    const split = splitAddress(getValues('addressFull'))
+    if (split && ['', barePostcode(split.postcode)].includes(barePostcode(postcode))) {
+      follow(split.postcode)
+      setValue('addressFull', split.addressFull)
+      setValue('postcode', split.postcode)
+      clearErrors('postcode')
+    }
+  }
+
   return (
     <Section title={formWords('where')} note={formWords('whereNote')}>
-      <Entry name="addressFull" label={formWords('private', { label: formWords('address') })} hint={formWords('addressHint')} slotProps={{ input: LOCKED }} />
+      <Entry name="addressFull" label={formWords('private', { label: formWords('address') })} hint={formWords('addressHint')} slotProps={{ input: LOCKED, htmlInput: { onBlur: liftPostcode } }} />
       <Row>
         <Entry
           name="postcode"

@@ -95,7 +95,9 @@ export const useListingForm = (editor: Editor): ListingFormState => {
   const submit = async (wanted: Intent): Promise<void> => {
     setIntent(wanted)
     setTrouble(undefined)
-    judgedAs.current = wanted === 'publish' || (wanted === 'save' && editor.listing()?.status === 'live') ? 'live' : 'draft'
+    const live = wanted === 'publish' || (wanted === 'save' && editor.listing()?.status === 'live')
+    // A home whose photos are on their way is not told that it needs one.
+    judgedAs.current = live && uploader.useUploads.getState().length === 0 ? 'live' : 'draft'
     let behind = false
     await form.handleSubmit((body) => send(wanted, body).then((again) => void (behind = again), showRefusal))()
     if (behind) {

@@ -36,7 +36,8 @@ export const OwnListingRow = ({ listing }: { listing: OwnListing }): ReactElemen
           </Typography>
           <Chip size="small" color={TONES[listing.status]} label={listingStatusLabel(listing.status)} sx={{ height: 'auto', py: 0.25, borderRadius: 1, fontWeight: 600 }} />
         </Box>
-        <Typography>{formatMonthlyRent(listing.rentPcm)} · {listing.approxArea}</Typography>
+        <Typography>{formatMonthlyRent(listing.rentPcm)}</Typography>
+        <Typography variant="body2">{listing.approxArea}</Typography>
         <Typography variant="body2" color="textSecondary">
           <LockOutlined sx={{ mr: 0.5, fontSize: '1rem', verticalAlign: 'text-bottom' }} />
           {listing.addressFull}, <Box component="span" sx={{ whiteSpace: 'nowrap' }}>{listing.postcode}</Box>

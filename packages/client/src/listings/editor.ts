@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid'
 import type { Listing } from '@latchkey/contract/schemas/listingViews'
-import { toApiError } from '../api/ApiError'
+import { toApiError, type ApiError } from '../api/ApiError'
 import { currentUserId } from '../session/session'
 import { typedListingOf, type ListingBody, type TypedListing } from './form'
 import { catchUp, clashesOf, hasChanges, settle, type Choices, type Clash, type Edit } from './merge'
@@ -45,10 +45,18 @@ export const openEditor = (opened: Listing | undefined, { blank = false } = {}):
     }
   }
 
-  /** A draft that was deleted elsewhere becomes a new listing. */
-  const readAgain = async (id: string): Promise<void> => {
-    listing = await fetchOwnListing(id)
-    keep(listing ? catchUp(edit, typedListingOf(listing)) : { ...edit, base: typedListingOf() })
+  /** Catches up if a save was refused because the listing has moved on, and says whether it had. A draft that was deleted becomes a new listing. */
+  const caughtUp = async ({ code, status }: ApiError): Promise<boolean> => {
+    if (!listing || (code !== 'edited_elsewhere' && status !== 404)) {
+      return false
+    }
+    const latest = await fetchOwnListing(listing.id)
+    if (latest ? latest.updatedAt === listing.updatedAt : listing.status !== 'draft') {
+      return false
+    }
+    listing = latest
+    keep(latest ? catchUp(edit, typedListingOf(latest)) : { ...edit, base: typedListingOf() })
+    return true
   }
 
   return {
@@ -69,12 +77,7 @@ export const openEditor = (opened: Listing | undefined, { blank = false } = {}):
       try {
         listing = await saveListing({ listing, body, clientId, displayName: sent.displayName, publish })
       } catch (error) {
-        const { code, status } = toApiError(error)
-        if (!listing || (code !== 'edited_elsewhere' && status !== 404)) {
-          throw error
-        }
-        await readAgain(listing.id)
-        return 'behind'
+        return await caughtUp(toApiError(error)) ? 'behind' : Promise.reject(error)
       }
       // Whatever was typed while the save was on its way stays unsaved.
       keep({ ...edit, base: sent })

@@ -78,7 +78,8 @@ const typingFaults = (typed: TypedListing, location: PostcodeLocation | undefine
   const name = checkInput(displayNameSchema, typed.displayName)
   return Object.fromEntries([
     ...(['propertyType', 'bedrooms', 'furnished'] as const).filter((field) => !typed[field]).map((field) => [field, formWords('choose')]),
-    ...(['rentPcm', 'deposit'] as const).filter((field) => parseMoney(typed[field]) === undefined).map((field) => [field, formWords('badMoney')]),
+    ...parseMoney(typed.rentPcm) === undefined ? [['rentPcm', formWords('badRent')]] : [],
+    ...parseMoney(typed.deposit) === undefined ? [['deposit', formWords('badDeposit')]] : [],
     ...daySchema.safeParse(typed.availableFrom).success ? [] : [['availableFrom', formWords('badDate')]],
     ...location && !location.exact && !typed.pin ? [['pin', formWords('needsPin')]] : [],
     ...name.ok ? [] : [['displayName', name.fields.body]],

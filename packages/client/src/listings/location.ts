@@ -10,6 +10,12 @@ export const barePostcode = (typed: string): string => typed.replace(/[^a-z\d]/g
 /** A postcode is looked up only once it has its ending, so that half of one is never called wrong. */
 const COMPLETE = /^.{2,4}[\dO][A-Z]{2}$/
 
+/** An address as it is on an envelope, parted from the postcode at its end. */
+export const splitAddress = (typed: string): { addressFull: string, postcode: string } | undefined => {
+  const [, addressFull, postcode] = /^(.*[^\s,])[\s,]+([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2})[\s.]*$/i.exec(typed) ?? []
+  return addressFull && postcode ? { addressFull, postcode: postcode.toUpperCase() } : undefined
+}
+
 const keyOf = (postcode: string, pin?: Point): unknown[] => ['postcode', barePostcode(postcode), pin]
 
 /** Where a typed postcode is, and the area's name at the pin. Only the pin's rounded point is sent. */

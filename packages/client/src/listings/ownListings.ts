@@ -25,7 +25,7 @@ export const useListingToEdit = (id: string): UseQueryResult<ListingOrWithheld> 
 
 /** A listing as it is now, or nothing if it has been deleted. */
 export const fetchOwnListing = (id: string): Promise<Listing | undefined> => api('GET /listings/:id', { params: { id } }).then(
-  (listing) => listing.withheld ? undefined : listing,
+  (listing) => listing.withheld || listing.view !== 'owner' ? undefined : listing,
   (error: unknown) => toApiError(error).status === 404 ? undefined : Promise.reject(error),
 )
 
