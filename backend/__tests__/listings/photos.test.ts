@@ -71,6 +71,17 @@ describe('what is kept', () => {
     await expectBare(body)
   })
 
+  // Both are 70 pixels wide, so the decoder pads their rows. The left half is red.
+  test.each([['odd', [30, 30, 220]], ['clear', [255, 255, 255]]])('the rows of %s.heic stay in line', async (name, right) => {
+    const { body } = await sendPhoto(landlord, await readFile(new URL(`fixtures/${name}.heic`, import.meta.url))).expect(200)
+    const pixels = await sharp((await servedSizes(body))[0]).raw().toBuffer()
+    for (let row = 0; row < 66; row++) {
+      for (const [column, colour] of [[10, [220, 30, 30]], [60, right]]) {
+        expect(Math.max(...colour.map((level, channel) => Math.abs(pixels[(row * 70 + column) * 3 + channel] - level)))).toBeLessThan(25)
+      }
+    }
+  })
+
   test('transparency turns white, and grey and 16-bit pictures work', async () => {
     const clear = await sharp({ create: { width: 8, height: 8, channels: 4, background: '#0000' } }).png().toBuffer()
     expect(await cornerOf((await servedSizes((await sendPhoto(landlord, clear).expect(200)).body))[0])).toEqual([255, 255, 255])

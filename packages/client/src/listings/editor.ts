@@ -33,8 +33,9 @@ export const openEditor = (opened: Listing | undefined, { blank = false } = {}):
   const fresh = typedListingOf(opened)
   let listing = opened
   let key = unsaved?.key
-  let touched = false
   let edit: Edit = unsaved ? catchUp(unsaved, opened ? fresh : unsaved.base) : { base: fresh, typed: fresh }
+  // Typing that another tab has saved since is cleared away as this form closes.
+  let touched = Boolean(unsaved) && !hasChanges(edit)
 
   const keep = (next: Edit): void => {
     edit = next
