@@ -69,6 +69,8 @@ const TOWN_NAMES: Record<string, string> = {
 /** Places to which it gives the population of a whole district or conurbation. */
 const OVERCOUNTED = ['Archway', 'Briton Ferry', 'Buckley', 'Chipping Sodbury', 'Coity', 'Fylde', 'Meikle Earnock', 'Mendip', 'Newburn', 'Saint Peters', 'Tonypandy']
 const MODEST_POPULATION = 9_000
+/** A smaller place with a council's name is only its namesake. */
+const COUNCIL_TOWN_POPULATION = 50_000
 
 /** How large a place abroad must be for someone here to type it. Neighbours and holiday countries count from smaller. */
 const knownAbroadFrom = (country: string): number => {
@@ -79,7 +81,34 @@ const knownAbroadFrom = (country: string): number => {
 }
 
 /** Everyday names for places abroad that GeoNames and the list of countries call something else. */
-const ALSO_ABROAD = ['America', 'Channel Islands', 'Eire', 'Galway', 'Holland', 'New York', 'UAE', 'US', 'USA']
+const ALSO_ABROAD = ['America', 'Channel Islands', 'Eire', 'Galway', 'Holland', 'Killarney', 'New York', 'UAE', 'US', 'USA']
+/** Well-known regions and islands, which a list of towns lacks. Those that share a name with a UK town are left out. */
+const REGIONS_ABROAD = [
+  'Alberta',
+  'Algarve',
+  'Bali',
+  'Bavaria',
+  'Brittany',
+  'California',
+  'Catalonia',
+  'Crete',
+  'Donegal',
+  'Florida',
+  'Goa',
+  'Lanzarote',
+  'Majorca',
+  'Mayo',
+  'Meath',
+  'Montana',
+  'Ontario',
+  'Provence',
+  'Queensland',
+  'Sardinia',
+  'Sicily',
+  'Tenerife',
+  'Texas',
+  'Tuscany',
+]
 
 /** A name that English, Welsh, Gaelic or Irish could spell. GeoNames does not say which language each is in. */
 const LOCAL_SPELLING = /^[A-ZÀÁÈÉÌÍÒÓÙÚ](?=.*[a-z])[A-Za-zàáâèéêìíîïòóôùúûŵŷ'’ .-]+$/
@@ -119,11 +148,13 @@ const extractTowns = (councils: Council[]): void => {
   const rows = parse(text, { delimiter: '\t', quote: false, columns, relax_column_count: true }) as GeoName[]
   const towns = rows.filter((row) => row.country === 'GB' && NATIONS[row.nation])
   const councilOf = councilsByCode(towns, councils)
+  // A council that is little more than its town has too few others to outvote a coarse outline.
+  const hasOwnCouncil = (row: GeoName): boolean => Number(row.population) > COUNCIL_TOWN_POPULATION && councils.some(({ name }) => name === row.name)
   save('towns', towns.map((row) => ({
     name: TOWN_NAMES[row.name] ?? row.name,
     lat: round(row.lat),
     lng: round(row.lng),
-    council: councilOf.get(row.council),
+    council: hasOwnCouncil(row) ? row.name : councilOf.get(row.council),
     population: Math.min(Number(row.population), OVERCOUNTED.includes(row.name) ? MODEST_POPULATION : Infinity),
     // A section of a town, or a locality with no centre.
     isArea: ['PPLX', 'PPLL'].includes(row.feature) || undefined,
@@ -131,7 +162,7 @@ const extractTowns = (councils: Council[]): void => {
   })))
   const abroad = rows.filter((row) => row.country !== 'GB' && Number(row.population) >= knownAbroadFrom(row.country))
   const countries = new Intl.DisplayNames('en-GB', { type: 'region' })
-  save('abroad', [...new Set([...ALSO_ABROAD, ...abroad.flatMap((row) => [row.name, countries.of(row.country)])])].sort())
+  save('abroad', [...new Set([...ALSO_ABROAD, ...REGIONS_ABROAD, ...abroad.flatMap((row) => [row.name, countries.of(row.country)])])].sort())
 }
 
 const council = ({ properties, geometry }: Shapes['features'][number]): Council => {
