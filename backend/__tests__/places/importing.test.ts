@@ -86,7 +86,8 @@ describe('official data, step by step', () => {
     expect(await publishHome(await bare.signIn({ displayName: 'Sam' }), { postcode: 'LS6 9ZY' })).toMatchObject({ approxArea: expect.stringContaining('Leeds') })
 
     expect(await suggestions(bare, 'M1 1AE')).toEqual([])
-    expect(await suggestions(bare, 'Jewellery Quarter')).toMatchObject([{ kind: 'station' }])
+    expect(await suggestions(bare, 'Spital Tongues')).toMatchObject([{ label: 'Spital Tongues, Newcastle upon Tyne' }])
+    expect(await suggestions(bare, 'Buslingthorpe Leeds')).toMatchObject([{ label: 'Leeds' }])
     expect(await readdir(path.join(env.XDG_CACHE_HOME, 'latchkey/places'))).toEqual([expect.not.stringContaining('mailwoman')])
   }, SLOW)
 

@@ -5,6 +5,7 @@ export const placeWords = defineWords({
   unknownPostcode: 'We don\'t know %{typed}, so this is its district, %{district}.',
   districtOnly: 'We know %{typed} only by its district, %{district}.',
   unknownName: 'We don\'t know %{typed}, so this is all of %{wider}.',
+  corrected: 'We don\'t know %{typed}, so this is the closest spelling: %{place}.',
   bundledWithPackage: 'Bundled: towns, councils and stations, and the @mailwoman package\'s postcodes and neighbourhoods.',
   bundledAlone: 'Bundled: towns, councils and stations. The @mailwoman package is not installed.',
   layer: '%{source}: %{holds}, imported %{day}.',

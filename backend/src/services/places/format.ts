@@ -21,6 +21,8 @@ export interface SourcePlace extends Point {
   council?: string
   /** The point is the middle of a parish, where perhaps nobody lives. */
   vague?: boolean
+  /** People who live around it know it by this name. The other sources hold many names that only maps use. */
+  familiar?: boolean
 }
 
 export interface Layer {
@@ -58,6 +60,8 @@ export interface Gazetteer {
   roughDistricts: RoughDistrict[]
   /** The keys of countries and large places elsewhere. */
   abroad: Set<string>
+  /** English words, which are more often meant as they stand than as a place's name mistyped. */
+  ordinaryWords: Set<string>
 }
 
 /** A place as the rest of the product sees it. */

@@ -32,6 +32,9 @@ const MINOR_WORD = /^(on|upon|in|under|by|next|super|cum|le|and|with|the|of|y|st
 const laterWordsOf = (name: string): string[] =>
   wordsOf(name).flatMap((word, at, words) => at === 0 || MINOR_WORD.test(word) ? [] : words.slice(at).join(' '))
 
+/** "Waterloo" starts Waterlooville, and is not another name for it. */
+const isCutShort = (other: string, name: string): boolean => name.startsWith(other) && /^\p{L}{3}/u.test(name.slice(other.length))
+
 const costsByKey = ({ name, otherNames, kind }: Indexable): Map<string, number> => {
   const own = keysOf(name)
   // A town that goes by its last word, as Hull does, does not go by its first.
@@ -41,7 +44,7 @@ const costsByKey = ({ name, otherNames, kind }: Indexable): Map<string, number> 
     [laterWordsOf(name).flatMap(keysOf), NAME_COST.laterWord],
     [keysOf(/^County (.+)/.exec(name)?.[1] ?? ''), NAME_COST.bareCounty],
     [own.flatMap(soundAlikes), NAME_COST.soundAlike],
-    [otherNames.flatMap(keysOf), NAME_COST.other],
+    [otherNames.filter((other) => !isCutShort(other, name)).flatMap(keysOf), NAME_COST.other],
     [short.flatMap(keysOf), NAME_COST.short],
     [own, NAME_COST.own],
   ]

@@ -38,6 +38,8 @@ const DROPPED_IN_SPEECH = [
 export const shortNamesOf = (name: string): string[] =>
   DROPPED_IN_SPEECH.reduce((names, dropped) => [...new Set([...names, ...names.map((each) => each.replace(dropped, ''))])], [name]).slice(1)
 
+export const isCampus = (name: string): boolean => /\bUniversity\b|\b(College|School) (of|London)\b| (College|Campus)$/.test(name)
+
 /** A university is named either way round. */
 export const turnedNamesOf = (name: string): string[] =>
   [name.replace(/^University of (.+)/, '$1 University'), name.replace(/(.+) University$/, 'University of $1')].filter((turned) => turned !== name)

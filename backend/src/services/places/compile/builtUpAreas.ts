@@ -27,10 +27,10 @@ const URBAN_CELL_POSTCODES = 15
 const THIN_POSTCODES = 3
 /** Towns that run together mostly part at a council's border, so spreading beyond it is this much slower. */
 const BORDER_DRAG = 2
-const OUTERMOST_SHARE = 0.01
+const OUTERMOST_SHARE = 0.007
 
 const speedOf = ({ population }: Seed): number => population ** 0.35
-const furthestMiles = ({ population }: Seed): number => 2 + Math.sqrt(population) / 100
+const furthestMiles = ({ population }: Seed): number => 2 + Math.sqrt(population) / 115
 
 const STEPS = [-1, 0, 1].flatMap((up) => [-1, 0, 1].map((across) => ({ offset: up * COLUMNS + across, miles: Math.hypot(up, across) * CELL.miles })))
 

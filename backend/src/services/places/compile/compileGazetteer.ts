@@ -5,9 +5,11 @@ import { buildNameIndex } from '../nameIndex'
 import { mergeTables } from '../postcodeTable'
 import { readExtracts } from '../sources/extracts'
 import { readMailwoman } from '../sources/mailwoman'
+import { readOrdinaryWords } from '../sources/ordinaryWords'
 import { keyOf } from '../spelling'
+import { nameAreas } from './areaNames'
 import { mapCouncils } from './councils'
-import { areaOf, labelPlaces } from './labels'
+import { labelPlaces } from './labels'
 import { mergePlaces } from './mergePlaces'
 import { compilePostcodeAreas } from './postcodeAreas'
 import { addRegions } from './regions'
@@ -17,7 +19,7 @@ import { describePlaces } from './settlements'
 export const compileGazetteer = (mailwomanFolder: string | undefined, imported: Layer[]): Gazetteer => {
   const extracts = readExtracts()
   const councils = mapCouncils(extracts.councils)
-  const layers = [extracts.layer, ...mailwomanFolder ? [readMailwoman(mailwomanFolder, councils.nationOf)] : [], ...imported]
+  const layers = [extracts.layer, ...mailwomanFolder ? [readMailwoman(mailwomanFolder, councils.nationOf)] : [], extracts.localKnowledge, ...imported]
 
   const postcodes = mergeTables(layers.map((layer) => layer.postcodes))
   const areas = compilePostcodeAreas(postcodes, extracts.roughDistricts)
@@ -25,12 +27,13 @@ export const compileGazetteer = (mailwomanFolder: string | undefined, imported: 
 
   const labels = labelPlaces(drafts, [...areas.postcodeAreas.values()].filter(({ kind }) => kind === 'district'))
   const ranked = [...labels.keys()].sort((a, b) => b.rank - a.rank)
+  const areaNames = nameAreas(ranked)
   const positions = new Map(ranked.map((draft, position) => [draft, position]))
   const places = ranked.map((draft): NamedPlace => {
     const { id, name, kind, rank, town, council } = draft
     const holders = new Set([...town ? [town] : [], ...(council && regionsOf.get(council)) ?? []])
     const within = [...holders].flatMap((holder) => positions.get(holder) ?? [])
-    return { id, label: labels.get(draft) ?? name, name, kind, ...tidyPoint(draft), bounds: widenBounds(draft.bounds), rank, within, area: areaOf(draft) }
+    return { id, label: labels.get(draft) ?? name, name, kind, ...tidyPoint(draft), bounds: widenBounds(draft.bounds), rank, within, area: areaNames.get(draft) }
   })
-  return { places, names: buildNameIndex(ranked), postcodes, ...areas, abroad: new Set(extracts.abroad.map(keyOf)) }
+  return { places, names: buildNameIndex(ranked), postcodes, ...areas, abroad: new Set(extracts.abroad.map(keyOf)), ordinaryWords: new Set(readOrdinaryWords()) }
 }

@@ -25,6 +25,9 @@ const leeway = (known: SourcePlace, other: SourcePlace, official: boolean): numb
   if (known.kind === 'station' || other.kind === 'station') {
     return known.kind === other.kind ? SAME_STATION_MILES : 0
   }
+  if (other.familiar && known.kind === 'borough') {
+    return 0
+  }
   if (other.kind === 'borough' && (known.kind === 'city' || known.kind === 'town')) {
     return NAMESAKE_DISTRICT_MILES
   }
@@ -56,6 +59,12 @@ const override = (known: MergedPlace, other: SourcePlace): void => {
   Object.assign(known, { name, kind, lat, lng, bounds, town, council, official: true, vague: false })
 }
 
+/** The sources put a neighbourhood at the middle of its ward or its park, and our own table where its shops are. */
+const vouchFor = (known: MergedPlace, { name, kind, lat, lng, town = known.town }: SourcePlace): void => {
+  known.otherNames.push(known.name)
+  Object.assign(known, { name, kind, lat, lng, town, familiar: true, vague: false })
+}
+
 const matchingKeys = ({ name, otherNames = [] }: SourcePlace): Set<string> => new Set([name, ...shortNamesOf(name), ...otherNames].map(usualKeyOf))
 
 const LARGEST_FIRST = ['city', 'town', 'village', 'area', 'station']
@@ -77,7 +86,8 @@ export const mergePlaces = (layers: Layer[]): MergedPlace[] => {
       const keys = matchingKeys(place)
       const ownKey = usualKeyOf(place.name)
       // Two places that only share a short name, such as Sutton-on-Sea and Sutton-le-Marsh, are not one.
-      const namesakes = [...keys].flatMap((key) => byKey.get(key)?.filter(({ name }) => key === ownKey || key === usualKeyOf(name)) ?? [])
+      // Nor is a familiar name merely another's, though GeoNames calls Kensal Green "Kensal Rise" too.
+      const namesakes = [...keys].flatMap((key) => byKey.get(key)?.filter(({ name }) => (key === ownKey && !place.familiar) || key === usualKeyOf(name)) ?? [])
       const known = cheapest(namesakes, (each) => (milesBetween(each, place) + 0.01) / leeway(each, place, official), 1)
       if (!known) {
         const added = { ...place, id: namedPlaceId(place.name, place), otherNames: [...place.otherNames ?? []], official }
@@ -88,6 +98,8 @@ export const mergePlaces = (layers: Layer[]): MergedPlace[] => {
       known.otherNames.push(place.name, ...place.otherNames ?? [])
       if (official && !known.official) {
         override(known, place)
+      } else if (place.familiar) {
+        vouchFor(known, place)
       } else if (!official) {
         fillGaps(known, place)
       }

@@ -1,4 +1,4 @@
-// The bundled neighbourhoods include other places' names, misspelt. Official and counted places are never doubted.
+// The bundled neighbourhoods include other places' names, misspelt. Official, counted and familiar places are never doubted.
 import { milesBetween } from '@latchkey/contract/rules/geometry'
 import type { SourcePlace } from '../format'
 import { groupBy } from '../lists'
@@ -11,13 +11,13 @@ interface Keyed { place: Doubtable, order: number, key: string }
 
 const WELL_KNOWN_FAME = 0.3
 
-const isUnconfirmed = ({ official, population }: Doubtable): boolean => !official && !population
+const isUnconfirmed = ({ official, population, familiar }: Doubtable): boolean => !official && !population && !familiar
 const isObscure = (place: Doubtable): boolean => isUnconfirmed(place) && place.fame === 0
 
-/** An obscure place that is one letter from the name of a neighbour. */
+/** An obscure place that is one letter from the name of a neighbour, or any from that of a familiar one. */
 const misspellsNeighbour = ({ place, order, key }: Keyed, alike: Keyed[] = []): boolean =>
-  isObscure(place) && key.length >= 6 && alike.some((other) =>
-    Math.abs(other.place.lat - place.lat) < 0.03 && (other.order < order || !isObscure(other.place)) && withinEdits(key, other.key, 1) && milesBetween(place, other.place) < 1.5)
+  isUnconfirmed(place) && key.length >= 6 && alike.some((other) => Math.abs(other.place.lat - place.lat) < 0.03
+    && (other.place.familiar || (isObscure(place) && (other.order < order || !isObscure(other.place)))) && withinEdits(key, other.key, 1) && milesBetween(place, other.place) < 1.5)
 
 /** A suburb whose name is that of a better-known one in the same town, less a letter: Arley for Armley. */
 const misspellsSuburb = ({ place, key }: Keyed, wellKnown: Keyed[] = []): boolean =>

@@ -52,10 +52,10 @@ export const addRegions = (drafts: Draft[], outlines: Outline[], knowledge: Comm
 
     // The outlines cut off headlands, so the places that are known to be inside widen them.
     const bounds = isLondon ? outline : enclose([outline, ...members.map(({ lat, lng }) => ({ lat, lng }))])
-    const heart = isLondon ? namesakes.find((draft) => !draft.vague) : undefined
+    const heart = isLondon ? namesakes.find((draft) => draft.familiar) ?? namesakes.find((draft) => !draft.vague) : undefined
     const { lat, lng } = heart ?? centreOf(members, (member) => 10 ** Math.min(member.rank, 5))
     const id = namedPlaceId(name, centreOf(councils.flatMap(({ corners }) => corners)))
-    const region = town ?? { id, name, kind, rank, lat, lng, bounds, otherNames: [], council: kind === 'borough' ? councils[0] : undefined }
+    const region = town ?? { id, name, kind, rank, lat, lng, bounds, otherNames: [], familiar: heart?.familiar, council: kind === 'borough' ? councils[0] : undefined }
     region.otherNames.push(...otherNames)
     if (isLondon) {
       region.bounds = bounds

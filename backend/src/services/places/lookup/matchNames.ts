@@ -2,6 +2,7 @@ import type { Gazetteer, NamedPlace } from '../format'
 import { firstNotBefore } from '../lists'
 import { keysStarting, LONG_NAME_LETTERS, NAME_COST, UNFINISHED_TYPO_LETTERS, WELL_KNOWN } from '../nameIndex'
 import { rowsNear, withinEdits } from '../typoIndex'
+import { SLIP, startsWithinSlip, tellingLetters, withinSlips } from './slips'
 
 export interface Match {
   place: NamedPlace
@@ -13,6 +14,8 @@ export interface Match {
   exact: boolean
   /** The text is only the start of its name. */
   unfinished?: boolean
+  /** The text is not how its name is spelt. */
+  mistyped?: boolean
   /** The text leaves out the start of its name. */
   laterWord: boolean
 }
@@ -25,11 +28,18 @@ const unfinishedCost = (letters: number): number => Math.min(Math.max(0.5 * lett
 
 /** Below this rank, a suburb or a village gives way to a town that is as near to what was typed. */
 const FAMOUS = 4.6
+const LARGE_TOWN = 5
+/** Typed in full, the smallest town ranks with a city's suburbs, which would otherwise crowd it out. */
+const TOWN_IN_FULL = 4.1
 
 const ONE_TYPO_LETTERS = 3
 /** Below this length, too many words are one letter away from some hamlet, so only towns are guessed at. */
 const ANY_PLACE_LETTERS = 6
 const TWO_TYPOS_LETTERS = 7
+/** From this length, few names are one letter from another. */
+const ANY_TYPO_LETTERS = 9
+
+const isTown = ({ kind }: NamedPlace): boolean => kind === 'town' || kind === 'city'
 
 const matchAt = ({ places, names }: Gazetteer, row: number, cost: number): Match => {
   const position = names.places[row] ?? 0
@@ -56,12 +66,13 @@ export const matchWhole = (gazetteer: Gazetteer, key: string): Match[] => {
 
 /** The best places whose names are this key or start with it. */
 export const matchStart = (gazetteer: Gazetteer, key: string, limit: number): Match[] => {
-  const { keys, scores } = gazetteer.names
+  const { keys, costs, scores } = gazetteer.names
   const [from, to] = keysStarting(gazetteer.names, key)
   const matches = []
   let row = from
   for (; keys[row] === key; row++) {
-    matches.push(matchAt(gazetteer, row, 0))
+    const match = matchAt(gazetteer, row, 0)
+    matches.push(isTown(match.place) && costs[row] === NAME_COST.own ? { ...match, score: Math.max(match.score, TOWN_IN_FULL) } : match)
   }
   // One letter starts thousands of names, so only the best are kept, with some to spare for a place that has several keys.
   const best: number[] = []
@@ -75,33 +86,56 @@ export const matchStart = (gazetteer: Gazetteer, key: string, limit: number): Ma
   return bestOf([...matches, ...best.map((each) => ({ ...matchAt(gazetteer, each, unfinishedCost(key.length)), unfinished: true }))], limit)
 }
 
-const typoCost = (typed: string, key: string, { rank, kind }: NamedPlace, nameCost: number): number | undefined => {
-  const wellKnown = rank >= WELL_KNOWN
-  const isTown = kind === 'town' || kind === 'city'
-  if ((typed.length < ANY_PLACE_LETTERS || (typed[0] !== key[0] && typed.length < TWO_TYPOS_LETTERS)) && !wellKnown && !isTown) {
+/** The longer the name and the better known the place, the further from it the text can be and still leave no doubt. */
+const allowanceFor = (typed: string, key: string, place: NamedPlace): number => {
+  const letters = tellingLetters(typed, key)
+  const isWellKnown = letters >= TWO_TYPOS_LETTERS && place.rank >= WELL_KNOWN
+  const assurances = [
+    typed[0] === key[0] && (isWellKnown || letters >= ANY_TYPO_LETTERS),
+    isTown(place) && isWellKnown && (place.rank >= LARGE_TOWN || letters >= ANY_TYPO_LETTERS),
+    letters >= LONG_NAME_LETTERS && isWellKnown,
+  ]
+  return SLIP.likely * (1 + assurances.filter(Boolean).length)
+}
+
+const typoCost = (typed: string, key: string, place: NamedPlace, nameCost: number, isWord: boolean): number | undefined => {
+  const wellKnown = place.rank >= WELL_KNOWN
+  const isOneOff = withinEdits(typed, key, 1)
+  // Any one typo finds a town, even if it makes a word, as in "Leads".
+  if (isOneOff && isTown(place) && (nameCost === NAME_COST.own || !isWord)) {
+    return COST.oneTypo
+  }
+  // Otherwise a word is taken as it stands, unless it is a city spelt by ear, as in "Bristle".
+  if (isWord && (place.kind !== 'city' || nameCost !== NAME_COST.own || !withinSlips(typed, key, 2 * SLIP.likely))) {
     return undefined
   }
-  if (withinEdits(typed, key, 1)) {
-    return COST.oneTypo + (isTown || rank >= FAMOUS ? 0 : COST.lesserPlace)
+  if ((typed.length < ANY_PLACE_LETTERS || (typed[0] !== key[0] && typed.length < TWO_TYPOS_LETTERS)) && !wellKnown && !isTown(place)) {
+    return undefined
+  }
+  const isPlausible = (): boolean => withinSlips(typed, key, allowanceFor(typed, key, place))
+  if (isOneOff) {
+    return isPlausible() ? COST.oneTypo + (place.rank >= FAMOUS ? 0 : COST.lesserPlace) : undefined
   }
   if (typed[0] !== key[0] || nameCost === NAME_COST.other) {
     return undefined
   }
   if (typed.length >= (wellKnown ? TWO_TYPOS_LETTERS : LONG_NAME_LETTERS) && withinEdits(typed, key, 2)) {
-    return COST.twoTypos
+    return isPlausible() ? COST.twoTypos : undefined
   }
-  return wellKnown && typed.length >= UNFINISHED_TYPO_LETTERS && withinEdits(typed, key, 1, true) ? COST.unfinishedTypo : undefined
+  const mayBeUnfinished = wellKnown && typed.length >= UNFINISHED_TYPO_LETTERS && withinEdits(typed, key, 1, true)
+  return mayBeUnfinished && (place.rank >= LARGE_TOWN || startsWithinSlip(typed, key)) ? COST.unfinishedTypo : undefined
 }
 
 /** The places whose names are a typo or two away from this key. */
 export const matchTypos = (gazetteer: Gazetteer, typed: string): Match[] => {
   const { names, places } = gazetteer
+  const isWord = gazetteer.ordinaryWords.has(typed)
   const matches = []
   for (const row of typed.length < ONE_TYPO_LETTERS ? [] : rowsNear(names.typos, typed, typed.length < TWO_TYPOS_LETTERS ? 1 : 2)) {
     const key = names.keys[row] ?? ''
-    const cost = typoCost(typed, key, places[names.places[row] ?? 0] as NamedPlace, names.costs[row] ?? 0)
+    const cost = typoCost(typed, key, places[names.places[row] ?? 0] as NamedPlace, names.costs[row] ?? 0, isWord)
     if (cost) {
-      matches.push(matchAt(gazetteer, row, cost + (typed[0] === key[0] ? 0 : COST.firstLetter)))
+      matches.push({ ...matchAt(gazetteer, row, cost + (typed[0] === key[0] ? 0 : COST.firstLetter)), mistyped: true })
     }
   }
   return matches

@@ -29,7 +29,11 @@ const areasAround = (gazetteer: Gazetteer, point: Point, miles: number): NamedPl
 }
 
 /** How far from the middle of a town its own name beats those of its parts. */
-const TOWN_CENTRE_MILES = 0.85
+const CENTRE_MILES = { town: 0.85, city: 1.15 }
+/** A city that reaches this far has no one middle. */
+const METROPOLIS_MILES = 10
+/** How remote a town's parts must be before its own name is better. */
+const UNNAMED = { town: 1, city: 1.25 }
 /** No point is nearer to a place than this, so that of two on one spot the better known wins. */
 const BLUR_MILES = 0.2
 
@@ -40,7 +44,7 @@ const remoteness = (point: Point, place: NamedPlace): number => {
   if (place.kind !== 'city' && place.kind !== 'town') {
     return miles / reach
   }
-  return Math.min(miles / TOWN_CENTRE_MILES, withinBounds(point, place.bounds) ? 1 + miles / reach : Infinity)
+  return Math.min(reach < METROPOLIS_MILES ? miles / CENTRE_MILES[place.kind] : Infinity, withinBounds(point, place.bounds) ? UNNAMED[place.kind] + miles / reach : Infinity)
 }
 
 /** What to call the area around a point: "Headingley, Leeds". */

@@ -55,7 +55,7 @@ const withDistrict = (gazetteer: Gazetteer, words: string[], named: Place[]): Pl
   return district && (!first || milesAcrossHalf(first.bounds) > 1.5 * milesAcrossHalf(district.bounds)) ? [district, ...named] : named
 }
 
-const namedPlaces = (gazetteer: Gazetteer, [first = [], ...others]: string[][]): Place[] => {
+const matchParts = (gazetteer: Gazetteer, [first = [], ...others]: string[][]): Match[] => {
   const plain = withoutFiller(first)
   // "Camden Town" and "Central London" are names as they stand.
   const whole = first.join('')
@@ -64,8 +64,12 @@ const namedPlaces = (gazetteer: Gazetteer, [first = [], ...others]: string[][]):
   const matches = matchText(gazetteer, [...name, ...where], where.length > 0 ? name.length : undefined)
   // A name that has a word after it is finished, so "Kemp Town" is not Kempston. Only cities are clipped in speech.
   const isFinished = !whole.endsWith(name.join(''))
-  return matches.filter(({ place, unfinished }) => !isFinished || !unfinished || (place.kind === 'city' && keyOf(place.name).startsWith(name.join('')))).map(({ place }) => toPlace(place))
+  return matches.filter(({ place, unfinished }) => !isFinished || !unfinished || (place.kind === 'city' && keyOf(place.name).startsWith(name.join(''))))
 }
+
+/** The first is what searching without choosing takes, so it says when it is a correction. */
+const namedPlaces = (gazetteer: Gazetteer, text: string, parts: string[][]): Place[] => matchParts(gazetteer, parts).map(({ place, mistyped }, order) =>
+  ({ ...toPlace(place), ...mistyped && order === 0 && { note: placeWords('corrected', { typed: text.trim(), place: place.label }) } }))
 
 /** For a street, or somewhere too small to be known, given with a place that is. */
 const widerPlace = (gazetteer: Gazetteer, text: string, parts: string[][]): Place[] => {
@@ -75,8 +79,8 @@ const widerPlace = (gazetteer: Gazetteer, text: string, parts: string[][]): Plac
   }
   const known = rest.findIndex((part) => matchWhole(gazetteer, part.join('')).some(({ exact }) => exact))
   const inName = widerName(gazetteer, withoutFiller(name))
-  const [wider] = [...inName ? namedPlaces(gazetteer, [inName, ...rest]) : [], ...known < 0 ? [] : namedPlaces(gazetteer, rest.slice(known))]
-  return wider ? [{ ...wider, note: placeWords('unknownName', { typed: text.split(PART_BREAK)[0]?.trim() ?? '', wider: wider.label }) }] : []
+  const [wider] = [...inName ? matchParts(gazetteer, [inName, ...rest]) : [], ...known < 0 ? [] : matchParts(gazetteer, rest.slice(known))]
+  return wider ? [{ ...toPlace(wider.place), note: placeWords('unknownName', { typed: text.split(PART_BREAK)[0]?.trim() ?? '', wider: wider.place.label }) }] : []
 }
 
 /** The places that some text could mean, best first. */
@@ -91,6 +95,6 @@ export const suggest = (gazetteer: Gazetteer, text: string): Place[] => {
   if (postcodes.length > 0 || plain.length > MOST_WORDS) {
     return postcodes.filter((place, at) => postcodes.findIndex(({ id }) => id === place.id) === at)
   }
-  const found = [...withDistrict(gazetteer, plain, namedPlaces(gazetteer, parts)), ...gazetteer.districtsByStart.get(words.join('').toUpperCase()) ?? []]
+  const found = [...withDistrict(gazetteer, plain, namedPlaces(gazetteer, text, parts)), ...gazetteer.districtsByStart.get(words.join('').toUpperCase()) ?? []]
   return found.length > 0 ? found.slice(0, LIMIT) : widerPlace(gazetteer, text, parts)
 }

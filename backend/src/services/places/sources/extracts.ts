@@ -18,7 +18,15 @@ export interface CommonKnowledge {
   regionNames: Record<string, string[]>
 }
 
-export interface Extracts { layer: Layer, councils: Council[], roughDistricts: RoughDistrict[], abroad: string[], knowledge: CommonKnowledge }
+export interface Extracts {
+  layer: Layer
+  /** Our own tables of well-known neighbourhoods, universities and the stations off the main railway. */
+  localKnowledge: Layer
+  councils: Council[]
+  roughDistricts: RoughDistrict[]
+  abroad: string[]
+  knowledge: CommonKnowledge
+}
 
 interface Town extends Point { name: string, council?: string, population: number, isArea?: boolean, otherNames: string[] }
 
@@ -39,11 +47,15 @@ const readTowns = (cityNames: string[]): SourcePlace[] => {
   })
 }
 
+const readTable = (name: string, facts: Pick<SourcePlace, 'kind' | 'familiar'>): SourcePlace[] =>
+  read<Omit<SourcePlace, 'kind'>[]>(name).map((row) => ({ ...row, ...facts }))
+
 export const readExtracts = (): Extracts => {
   const knowledge = read<CommonKnowledge>('common-knowledge')
-  const stations = read<(Point & { name: string })[]>('stations').map((station): SourcePlace => ({ ...station, kind: 'station' }))
+  const familiar = ['neighbourhoods', 'universities'].flatMap((name) => readTable(name, { kind: 'area', familiar: true }))
   return {
-    layer: { places: [...readTowns(knowledge.cities), ...stations], postcodes: NO_POSTCODES },
+    layer: { places: [...readTowns(knowledge.cities), ...readTable('stations', { kind: 'station' })], postcodes: NO_POSTCODES },
+    localKnowledge: { places: [...familiar, ...readTable('metro-stations', { kind: 'station' })], postcodes: NO_POSTCODES },
     councils: read('councils'),
     roughDistricts: read('bt-districts'),
     abroad: read('abroad'),
