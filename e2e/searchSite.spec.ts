@@ -81,6 +81,17 @@ test('the suggestion box works by keyboard, and a late reply never replaces a ne
   await expect(placeBox(site)).toHaveValue(/^Newport/)
 })
 
+test('a corrected spelling is announced, whether it came from Enter or from the address', async ({ site }) => {
+  await site.goto('/')
+  await placeBox(site).fill('Londno')
+  await placeBox(site).press('Enter')
+  await expect(site.getByRole('alert').filter({ hasText: 'We don\'t know Londno, so this is the closest spelling: London.' })).toBeVisible()
+  await expect(heading(site)).toHaveText(/ homes in London$/)
+
+  await site.goto('/search?q=Manchster')
+  await expect(site.getByRole('alert').filter({ hasText: 'We don\'t know Manchster, so this is the closest spelling: Manchester.' })).toBeVisible()
+})
+
 test('each search on the website is an address, to reload and go back to', async ({ site, server }) => {
   await site.goto('/search?q=London&radius=10')
   await site.getByLabel('Min bedrooms').selectOption('2')

@@ -11,6 +11,7 @@ import type { Loading } from '../cache/loadState'
 import { KEEP_OFFLINE, queryClient } from '../cache/queryClient'
 import { BY_CURSOR, type Paging } from '../cache/usePagedList'
 import { isOnline } from '../device/online'
+import { platform } from '../platform'
 import { rememberSearch } from './recentSearches'
 import { searchWords } from './words'
 
@@ -82,6 +83,14 @@ export const useResults = (terms: SearchTerms, { returning = false } = {}): Resu
       remembered.current = answered
     }
   }, [answered])
+
+  // An address can name its place by text alone, and then nobody has seen that the text was corrected.
+  const note = place?.note
+  useEffect(() => {
+    if (note) {
+      platform.notify(note, 'info')
+    }
+  }, [note])
 
   const refetch = (): unknown => {
     startAfresh(['results', query])
