@@ -2,6 +2,7 @@ import { createMasker } from '../src/masker'
 import { MARKER } from '../src/spans'
 import firstCases from './cases/firstCases.json'
 import { HARDER_CASES } from './cases/harderCases'
+import { LANDLORD_CASES } from './cases/landlordCases'
 import laterCases from './cases/laterCases.json'
 import { MORE_CASES } from './cases/moreCases'
 
@@ -11,7 +12,7 @@ test.each([...firstCases, ...laterCases])('masks what it must, and no more: $tex
   expect(home.mustKeep.filter((innocent) => !masked.includes(innocent))).toEqual([])
 })
 
-describe.each([...MORE_CASES, ...HARDER_CASES])('at %s', (addressFull, postcode, approxArea, texts) => {
+describe.each([...MORE_CASES, ...HARDER_CASES, ...LANDLORD_CASES])('at %s', (addressFull, postcode, approxArea, texts) => {
   const { mask } = createMasker({ addressFull, postcode, approxArea })
   test.each(texts)('%s', (text) => {
     expect(mask(text.replace(/[«»]/g, ''))).toBe(text.replace(/«[^»]*»/g, MARKER))

@@ -2,11 +2,14 @@
 import { createMasker, type HomeAddress, type Masker } from './masker'
 import { hideSpans, mergeSpans, type Span } from './spans'
 import { typeSpelt } from './vocabulary/addressWords'
-import { readWords, wordBefore, type Word } from './words'
+import { wordSet } from './vocabulary/wordSet'
+import { readWords, wordAfter, wordBefore, type Word } from './words'
 
 const POSTCODE = /\b[a-z]{1,2}\d[a-z\d]?[\s-]{0,2}\d[a-z]{2}\b/gi
 const LONGEST_NAME = 4
 const LONGEST_DOOR_NUMBER = 4
+const ONLY_STREETS = wordSet('road rd avenue ave crescent cres terrace gardens gdns mews square parade drive boulevard')
+const STREETS_OR_SURNAMES = wordSet('lane ln street grove close')
 
 /** Money is left alone, since it is the evidence of a scam. */
 const isMoney = (words: Word[], index: number): boolean =>
@@ -52,8 +55,13 @@ export const findAnyAddress = (text: string, wary: boolean): Span[] => {
 /** A masker for a home that may be unknown, or whose address has been erased. */
 export const maskerFor = ({ addressFull = '', postcode = '', approxArea }: Partial<HomeAddress> = {}): Masker => createMasker({ addressFull, postcode, approxArea })
 
-/** A name such as "47 Alder Road Ltd" is masked too. One with no number is judged only against a home, since people are called Lane. */
-export const maskName = (name: string, home: Partial<HomeAddress> | undefined): string => {
-  const masked = maskerFor(home).mask(name)
-  return /\d/.test(masked) ? hideSpans(masked, findAnyAddress(masked, false)) : masked
-}
+/** Streets with no door number. "Sarah Lane" is a person, but "Mill Lane Lettings" is named after a street. */
+const findNamesakes = (name: string): Span[] => readWords(name).flatMap((word, index, words): Span[] => {
+  const isStreet = ONLY_STREETS.has(word.text) || (STREETS_OR_SURNAMES.has(word.text) && wordAfter(words, index + 1))
+  const first = isStreet && startOfName(words, index, true)
+  return first ? [{ start: first.start, end: word.end, kind: 'address' }] : []
+})
+
+/** A person's or a firm's name, less whatever has the shape of an address and whatever gives away this home. */
+export const maskName = (name: string, home?: Partial<HomeAddress>): string =>
+  hideSpans(name, mergeSpans(name, [...maskerFor(home).spans(name), ...findNamesakes(name), .../\d/.test(name) ? findAnyAddress(name, false) : []]))

@@ -20,7 +20,9 @@ const readsAsName = (scene: Scene, { from, to }: Run, name: Name): boolean => {
   const [previous, earlier] = leadUp(words, from, 2)
   const next = wordAfter(words, to)
   const capital = words[from]?.capital === true
-  if (words.slice(from + 1, to).some((word) => !wordAfter([word], 0) && word.text.length > 1 && word.gap !== '\n') || endsAnotherName(scene, from)) {
+  // In "on E. Esplanade" or "off Gt. North Road", the full stop ends no sentence.
+  const pastInitial = LOCATING.has(previous) && (words[from]?.text.length ?? 0) <= 2 ? from + 2 : from + 1
+  if (words.slice(pastInitial, to).some((word) => !wordAfter([word], 0) && word.text.length > 1 && word.gap !== '\n') || endsAnotherName(scene, from)) {
     return false
   }
   if (NAMING.has(previous) || NAMING.has(earlier) || LOCATING.has(previous === 'the' ? earlier : previous)) {
@@ -55,6 +57,11 @@ const isShortForm = (scene: Scene, { from, to, exact }: Sighting, name: Name): b
   }
   if (!exact || name.isPlace || (next && (typeSpelt(next.text) || LANDMARKS.has(next.text)))) {
     return false
+  }
+  // "Harrow83", or "the Burley Lodges" for the streets of that name.
+  const isPlural = previous === 'the' && standsAlone && words[from]?.capital === true && !name.cores.includes(words.slice(from, to).map(({ text }) => text).join(''))
+  if ((next?.link === 'glued' && scene.startsNumber(to)) || (isPlural && !name.everyday)) {
+    return true
   }
   const named = NAMING.has(previous) || (previous === 'is' && (NAMING.has(earlier) || typeSpelt(earlier)?.kind === 'street'))
   if (name.everyday || !words[from]?.capital) {
@@ -120,8 +127,15 @@ const givesAway = (scene: Scene, sighting: Sighting, name: Name): boolean => {
   return scene.isNumbered(sighting.from) || plainlyAName || readsAsName(scene, sighting, name)
 }
 
+/** Marchmont Crescent in Marchmont is "the Crescent", and the area's name supplies the rest. */
+const isTypeAlone = ({ words }: Scene, index: number, { isPlace, type }: Name): boolean =>
+  isPlace && type?.kind === 'street' && words[index]?.capital === true && words[index].text === type.spellings[0]
+  && wordBefore(words, index)?.text === 'the' && LOCATING.has(wordBefore(words, index - 1)?.text) && !wordAfter(words, index + 1)?.capital
+
 /** Where a text uses one of the home's names. */
 export const findName = (scene: Scene, name: Name): Run[] => scene.words.flatMap((word, from) => {
-  const found = isRunTogether(word.text, name) ? [{ to: from + 1 }] : sightName(scene, from, name).filter((sighting) => givesAway(scene, sighting, name))
+  const found = isRunTogether(word.text, name) || isTypeAlone(scene, from, name)
+    ? [{ to: from + 1 }]
+    : sightName(scene, from, name).filter((sighting) => givesAway(scene, sighting, name))
   return found.map(({ to }) => ({ from: name.definite && wordBefore(scene.words, from)?.text === 'the' ? from - 1 : from, to }))
 })

@@ -1,25 +1,35 @@
 import { numberSpellings } from './numberSpellings'
 import { NUMBER_WORDS, UNIT_WORDS } from './vocabulary/addressWords'
-import { AFTER_A_LABEL, CALLING, CALLING_FILLERS, MEASURES, NOT_A_DOOR, NUMBERED_THINGS, TRANSPORT_AFTER } from './vocabulary/cues'
+import { AFTER_A_LABEL, CALLING, CALLING_FILLERS, COUNTS_NOTHING, MEASURES, MONTHS, NOT_A_DOOR, NUMBERED_THINGS, QUANTIFYING, THE_HOME_ITSELF, TRANSPORT_AFTER } from './vocabulary/cues'
 import { wordSet } from './vocabulary/wordSet'
 import { leadUp, wordAfter, wordBefore, type Run, type Word } from './words'
 
 /** A place in the text that reads as one of the home's numbers, whatever it means there. */
-export interface NumberSighting extends Run { text: string }
+export interface NumberSighting extends Run {
+  text: string
+  /** Its size, however it is spelt. */
+  value: number
+}
 
 const LINKS_TO_A_NAME = wordSet('the on at in of')
 const LINKS_TWO_DOORS = wordSet('and to')
+const LINKS_A_RANGE = wordSet('and or to x by')
 const LISTING_ROUTES = wordSet('and or x night')
+const SUBDIVISIONS = wordSet('a b c')
 const LATEST_HOUR = 24
 
 /** Keeps "2/1" and "2.1" apart from "21", while "2 1" is read as it. */
 const separator = (previous: Word | undefined, word: Word): string =>
   !previous?.digits || !word.digits || word.link === 'space' ? '' : /^ ?[-–—/&] ?$/.test(word.gap) ? '/' : '.'
 
+/** 38a is next door to 38, or inside it. In "38A l d e r", the letter starts the street's name. */
+const isSubdivided = (words: Word[], { to, value }: NumberSighting): boolean =>
+  value > LATEST_HOUR && words[to]?.link === 'glued' && SUBDIVISIONS.has(words[to].text) && words[to + 1]?.text.length !== 1
+
 /** Makes a reader for the home's numbers, which takes the longest spelling at each place. */
 export const numberReader = (numbers: string[]): ((words: Word[]) => NumberSighting[]) => {
-  const spellings = new Set(numbers.flatMap(numberSpellings))
-  const starts = new Set([...spellings].flatMap((spelling) => [...spelling].map((_letter, index) => spelling.slice(0, index + 1))))
+  const spellings = new Map(numbers.flatMap((number) => numberSpellings(number).map((spelling) => [spelling, parseInt(/^\d/.test(spelling) ? spelling : number)] as const)))
+  const starts = new Set([...spellings.keys()].flatMap((spelling) => [...spelling].map((_letter, index) => spelling.slice(0, index + 1))))
   return (words) => {
     const sightings: NumberSighting[] = []
     for (let from = 0; from < words.length; from++) {
@@ -27,9 +37,11 @@ export const numberReader = (numbers: string[]): ((words: Word[]) => NumberSight
       let text = ''
       for (let at = from, word = words[at]; word && (at === from || (starts.has(text) && word.link !== 'stop')); word = words[++at]) {
         text += (at > from ? separator(words[at - 1], word) : '') + word.text
-        longest = spellings.has(text) ? { from, to: at + 1, text } : longest
+        const value = spellings.get(text)
+        longest = value === undefined ? longest : { from, to: at + 1, text, value }
       }
       if (longest) {
+        longest.to += isSubdivided(words, longest) ? 1 : 0
         sightings.push(longest)
         from = longest.to - 1
       }
@@ -77,21 +89,46 @@ const startOfDoor = (words: Word[], from: number): number => {
   return start < from && wordBefore(words, start)?.text.startsWith('bed') ? start + 1 : start
 }
 
+/** "47 on the gate", "the door with 47 on it" */
+const isDisplayed = (words: Word[], { from, to }: Run): boolean => words.slice(to, to + 3).some((word) => word.text === 'on')
+  && [...leadUp(words, from, 4), ...words.slice(to + 1, to + 6).map(({ text }) => text)].some((word) => NUMBERED_THINGS.has(word))
+
+/** Whether a number is one of a run or a range: "6, 12, 18" or "from 24 to 47". */
+const isAmongNumbers = (words: Word[], { from, to }: Run): boolean => [[from - 1, from - 2], [to, to + 1]].some(([near = 0, far = 0]) =>
+  words[near]?.digits === true || (LINKS_A_RANGE.has(words[near]?.text) && words[far]?.digits === true))
+
+/**
+ * The number used as the home's name: "the keys to 47". There is no end to the ways of saying so, and one too large for an hour
+ * is seldom there by chance, so it counts unless something makes it a quantity. A small one needs to be introduced.
+ */
+const standsForHome = (words: Word[], sighting: NumberSighting): boolean => {
+  const lead = leadUp(words, sighting.from, 3)
+  if ((lead[0] === 'is' || lead[0] === 'are') && THE_HOME_ITSELF.has(lead[1] === 'one' ? lead[2] : lead[1])) {
+    return lead[0] === 'is' || sighting.value >= 10
+  }
+  if (words[sighting.from]?.gap.endsWith('(') && (UNIT_WORDS.has(lead[0]) || lead.includes('number'))) {
+    return true
+  }
+  const isInASentence = lead.length > 0 || wordAfter(words, sighting.to) !== undefined
+  const isQuantity = lead.some((word) => QUANTIFYING.has(word)) || MONTHS.has(lead[0]) || lead[0] === 'is' || isAmongNumbers(words, sighting)
+  return sighting.value > LATEST_HOUR && isInASentence && (lead[0] === 'at' || words[sighting.from]?.gap.includes('@') === true || !isQuantity)
+}
+
 /** Whether the words around a number say that it is the one on the door. */
 const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boolean): boolean => {
-  const { from, to, text } = sighting
+  const { from, to, text, value } = sighting
   const start = startOfLabel(words, from)
-  if (isAmount(words, sighting) || isRoute(words, start, to)) {
+  if (isAmount(words, sighting) || (!UNIT_WORDS.has(words[start]?.text) && isRoute(words, start, to))) {
     return false
   }
   const next = wordAfter(words, to)
-  const standsAlone = !next || AFTER_A_LABEL.has(next.text)
+  const standsAlone = !next || AFTER_A_LABEL.has(next.text) || COUNTS_NOTHING.has(next.text)
   const label = start < from ? words[from - 1]?.text : undefined
   if (/^[a-z]$/.test(text)) {
     return label !== undefined && (standsAlone || words[from]?.capital === true)
   }
   const lead = leadUp(words, from, 4)
-  const isLong = /^\d../.test(text) || Number(text) >= 10
+  const isLong = /^\d../.test(text) || value >= 10
   if (label === 'no' && !words[from]?.gap.includes('.')) {
     return text !== 'one' && (standsAlone || isLong)
   }
@@ -107,9 +144,8 @@ const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boo
   const cue = lead.findIndex((word) => !CALLING_FILLERS.has(word))
   const isCalled = CALLING.has(lead[cue]) || (lead[0] === 'for' && isLong && lead.some(CALLING.has, CALLING))
     || (lead[0] === 'is' && (NUMBER_WORDS.has(lead[1]) || NUMBERED_THINGS.has(lead[1]) || UNIT_WORDS.has(lead[1])) && !NOT_A_DOOR.has(lead[2]))
-  const isDisplayed = standsAlone && words.slice(to, to + 3).some((word) => word.text === 'on') && words.slice(to + 1, to + 6).some((word) => NUMBERED_THINGS.has(word.text))
-  const couldBeTime = lead[0] === 'at' && Number(text) <= 12 && lead[cue] === 'come'
-  return text !== 'one' && (isDisplayed || (standsAlone && !couldBeTime && (isCalled || (lead[0] === 'at' && Number(text) > LATEST_HOUR))))
+  const couldBeTime = lead[0] === 'at' && value <= 12 && lead[cue] === 'come'
+  return text !== 'one' && standsAlone && (isDisplayed(words, sighting) || (isCalled && !couldBeTime) || standsForHome(words, sighting))
 }
 
 /** A neighbour's number beside the street's name places the home as well as its own does. */

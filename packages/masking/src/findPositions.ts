@@ -43,7 +43,8 @@ const POSITIONS = [
 const MAP_SITES = pattern(String.raw`(?:^|[/.(:])(?:
   maps?\.[a-z]{2,20}\.?[a-z]|(?:google|bing|apple|yandex)\.[a-z.]{2,6}/(?:maps|local)|earth\.google|share\.google|goo\.gl/|g\.co/|g\.page/|
   (?:openstreetmap|osm|waze|what3words|w3w|streetmap|here|citymapper|mapquest|mapy|osmaps|ordnancesurvey|gridreferencefinder|instantstreetview|mapcarta|mapillary)\.[a-z.]{2,6}/.|
-  plus\.codes/|geo:-?\d|find-energy-certificate\.[a-z.]{2,20}/.|(?:rightmove|zoopla|onthemarket)\.[a-z.]{2,6}/.|
+  plus\.codes/|geo:-?\d|find-energy-certificate\.[a-z.]{2,20}/.|
+  (?:rightmove|zoopla|onthemarket|primelocation|openrent|spareroom|propertypal|airbnb|abnb|booking|vrbo|sykescottages)\.[a-z.]{2,6}/.|
   (?:bit\.ly|tinyurl\.com|t\.co|t\.ly|is\.gd|ow\.ly|rb\.gy|cutt\.ly|shorturl\.at|binged\.it)/.
 )|[?&#](?:lat|mlat|ll|map)=\d`, 'i')
 

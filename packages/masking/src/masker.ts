@@ -28,7 +28,8 @@ export const createMasker = ({ addressFull, postcode, approxArea = '' }: HomeAdd
     const words = readWords(text)
     const sightings = readNumbers(words)
     const numbered = new Set(sightings.flatMap((sighting) => namesAfter(words, sighting)))
-    const named = names.flatMap((name) => findName({ words, places, isNumbered: (index) => numbered.has(index) }, name))
+    const starts = new Set(sightings.map(({ from }) => from))
+    const named = names.flatMap((name) => findName({ words, places, isNumbered: (index) => numbered.has(index), startsNumber: (index) => starts.has(index) }, name))
     const toSpan = (kind: SpanKind) => ({ from, to }: Run): Span => {
       const { start = 0, gap = '' } = words[from] ?? {}
       return { start: gap.endsWith('#') && text[start - 1] === '#' ? start - 1 : start, end: words[to - 1]?.end ?? text.length, kind }

@@ -10,6 +10,8 @@ export interface Scene {
   words: Word[]
   /** Whether one of the home's own numbers comes just before this word. */
   isNumbered: (index: number) => boolean
+  /** Whether one of them starts at this word. */
+  startsNumber: (index: number) => boolean
   places: Set<string>
 }
 
@@ -52,8 +54,8 @@ const sightingsAt = ({ words, isNumbered }: Scene, from: number, name: Name, rea
     const length = to - from
     const exact = name.cores.some((core) => isSame(text, core))
     const isUnusual = numbered || !isEveryday(text)
-    // A slip is looked for in a few words at most, and they must start as the name does.
-    const isSlip = !exact && isUnusual && length <= 4 && !words[from]?.digits
+    // A slip is looked for in a few words at most, and they must start as the name does. "Back on Burley" is no slip for Back Burley.
+    const isSlip = !exact && isUnusual && length <= 4 && !words[from]?.digits && !(length > 2 && words[from + 1]?.text === 'on')
       && name.cores.some((core) => (length === 1 || text[0] === core[0]) && (isSlipFor(text, core, numbered ? 1 : 0) || (length === 1 && name.type !== undefined && isClipped(text, core))))
     const end = (exact || isSlip) && name.type && endOfType(words, to, name.type)
     if (end) {

@@ -7,7 +7,7 @@ const EVERYDAY = wordSet(`
   first second third great little long short broad wide narrow old big small large grand royal common private public open fair pleasant
   red white black blue green grey brown silver golden gold orange sunny sun spring summer winter autumn may march
   park garden field meadow wood woodland forest heath moor hill valley vale river riverside brook stream lake pond pool water waterside well sea
-  beach bay coast cliff shore harbour marina dock quay wharf canal bridge ferry lock marsh bank mount mountain rock stone sand island orchard grove
+  beach bay coast cliff shore harbour marina marine dock quay wharf canal bridge ferry lock marsh bank mount mountain rock stone sand island orchard grove
   church chapel abbey priory temple cathedral castle manor hall palace tower mill farm barn stable granary dairy forge lodge cottage house home
   bungalow villa coach gate gatehouse farmhouse greenhouse warehouse townhouse courtyard yard court studio loft annexe nest retreat haven cabin
   school college university academy library hospital museum theatre market station railway tram bus airport post office factory works brewery
