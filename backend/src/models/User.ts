@@ -9,6 +9,8 @@ export interface StoredUser {
   /** The email's key, which leads from a suspension or a report to whoever now has that email. Erased with it. */
   emailKey?: string
   displayName?: string
+  /** The name less what would give away any of their homes. Read it through `publicName`. */
+  maskedName?: string
   createdAt: Date
   status: UserStatus
   suspensionReason?: string
@@ -26,6 +28,7 @@ const schema = new Schema<StoredUser>({
   email: { type: String, unique: true, sparse: true },
   emailKey: { type: String, index: true, sparse: true },
   displayName: String,
+  maskedName: String,
   createdAt: timeNow,
   status: { type: String, enum: USER_STATUSES, default: 'active', index: true },
   suspensionReason: String,

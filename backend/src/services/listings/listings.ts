@@ -9,6 +9,7 @@ import type { StoredUser } from '@/models/User'
 import { writeAs } from '@/services/accounts/writeAs'
 import { announceHome } from '@/services/alerts/publications'
 import { recordPhotoUses } from '@/services/photos/attachments'
+import { keepNameMasked, withNameMaskedFor } from '@/services/privacy/names'
 import { ownerView, publicView, type ListingView } from '@/services/privacy/views'
 import { refreshSearch } from '@/services/search'
 import { composeEdit, composeNew } from './compose'
@@ -42,7 +43,11 @@ const replace = async (current: StoredListing, changes: ListingChanges): Promise
 }
 
 const save = async (user: StoredUser, write: () => Promise<StoredListing>): Promise<ListingView> => {
-  const home = await writeAs(user._id, async (owner) => ({ listing: await write(), owner }))
+  const home = await writeAs(user._id, async (owner) => {
+    const listing = await write()
+    await keepNameMasked(owner, listing)
+    return { listing, owner }
+  })
   await refreshSearch({ listingIds: [home.listing._id] })
   return ownerView(home)
 }
@@ -87,5 +92,5 @@ export const previewListing = async (owner: StoredUser, { status: _status, ...fi
   const listing = id
     ? await composeEdit({ ...await loadOwnListing(owner, id), status: 'draft' }, fields)
     : await composeNew(owner, { ...fields, status: 'draft' })
-  return publicView({ listing: { ...listing, status: 'live' }, owner })
+  return publicView({ listing: { ...listing, status: 'live' }, owner: withNameMaskedFor(owner, listing) })
 }

@@ -4,10 +4,10 @@ import type { EnquiryInput } from '@latchkey/contract/schemas/messaging'
 import { badInput, conflict, forbidden, notFound } from '@/errors'
 import { messagingWords } from '@/lang/messaging'
 import { Conversation } from '@/models/Conversation'
-import { User } from '@/models/User'
 import { suspended, type OpenUser } from '@/services/accounts/caller'
 import { holdOpen, writeAs } from '@/services/accounts/writeAs'
 import { isLive, loadHome, type Home } from '@/services/listings/homes'
+import { rename } from '@/services/privacy/names'
 import { isBlockedEitherWay } from '@/services/safety/blocks'
 import { appendMessage } from './append'
 import { viewConversation, type ConversationView } from './conversations'
@@ -45,9 +45,7 @@ const begin = async (renter: OpenUser, { listingId, displayName, body, clientId,
   if (!answers.ok) {
     throw badInput(answers.fields)
   }
-  if (displayName) {
-    await User.updateOne({ _id: renter._id }, { displayName })
-  }
+  await rename(renter, displayName)
   const conversation = (await Conversation.create({ listingId, renterId: renter._id, landlordId: landlord._id })).toObject()
   await appendMessage(seatAt(conversation, 'renter'), {
     kind: 'enquiry',

@@ -8,6 +8,7 @@ import { emailKeyOf } from '@/database/secret'
 import { Suspension } from '@/models/Suspension'
 import { User } from '@/models/User'
 import type { OpenUser } from '@/services/accounts/caller'
+import { publicName } from '@/services/privacy/names'
 
 /** How a record points at someone: by their account, and by their email's key, which outlives it. */
 export interface Lead { id?: Types.ObjectId | string, key?: string }
@@ -33,7 +34,9 @@ export const followLeads = async (leads: Lead[]): Promise<(Person | undefined)[]
 
 export const followLead = async (lead: Lead): Promise<Person | undefined> => (await followLeads([lead]))[0]
 
-export const partyView = ({ key, user, suspensionReason }: Person, home?: HomeAddress): Party =>
-  ({ ref: user ? String(user._id) : key, displayName: user?.displayName ? maskName(user.displayName, home) : null, closed: !user, suspended: suspensionReason !== undefined })
+export const partyView = ({ key, user, suspensionReason }: Person, home?: HomeAddress): Party => {
+  const name = user && publicName(user)
+  return { ref: user ? String(user._id) : key, displayName: name ? maskName(name, home) : null, closed: !user, suspended: suspensionReason !== undefined }
+}
 
 export const partyOrNull = (person: Person | undefined, home?: HomeAddress): Party | null => person ? partyView(person, home) : null

@@ -2,10 +2,9 @@
 import type * as z from 'zod'
 import { weeklyRent } from '@latchkey/contract/rules/rent'
 import type { cardSchema, listingSchema, Withheld } from '@latchkey/contract/schemas/listingViews'
-import type { Person } from '@latchkey/contract/schemas/users'
-import { maskName } from '@latchkey/masking/anyAddress'
 import { personView } from '@/services/accounts/userViews'
 import { isLive, isWithheld, statusOf, type Home } from '@/services/listings/homes'
+import { publicName } from './names'
 
 export type CardView = z.input<typeof cardSchema>
 export type ListingView = z.input<typeof listingSchema>
@@ -36,12 +35,6 @@ const summaryOf = (home: Home, { saved = false }: Ties): Omit<CardView, 'photo' 
 const withheldView = (home: Home, { saved = false }: Ties): Withheld =>
   ({ id: String(home.listing._id), withheld: true, available: false, status: statusOf(home) === 'hidden' ? 'hidden' : 'withdrawn', saved })
 
-/** A name such as "47 Alder Road Ltd" gives away this home, or another of theirs. It can change at any time, so it is masked as it is read. */
-const publicOwner = ({ listing, owner }: Home): Person => {
-  const person = personView(owner, 'landlord')
-  return owner.status !== 'closed' && owner.displayName ? { ...person, displayName: maskName(person.displayName, listing) } : person
-}
-
 const fullView = (home: Home, view: ListingView['view'], ties: Ties): ListingView => {
   const { listing, owner } = home
   const text = view === 'public' ? listing.masked : listing
@@ -50,7 +43,7 @@ const fullView = (home: Home, view: ListingView['view'], ties: Ties): ListingVie
     view,
     status: statusOf(home),
     ownerId: String(owner._id),
-    owner: view === 'public' ? publicOwner(home) : personView(owner, 'landlord'),
+    owner: personView(view === 'public' ? { ...owner, displayName: publicName(owner) } : owner, 'landlord'),
     advertiser: listing.advertiser,
     nation: listing.nation,
     title: text.title,

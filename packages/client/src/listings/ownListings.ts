@@ -3,6 +3,7 @@ import type { ListingStatus } from '@latchkey/contract/choices'
 import type { OwnerStatus } from '@latchkey/contract/rules/listingRules'
 import type { AddressHolder, OwnListing } from '@latchkey/contract/schemas/listingDesk'
 import type { Listing, ListingOrWithheld } from '@latchkey/contract/schemas/listingViews'
+import { maskName } from '@latchkey/masking/anyAddress'
 import { api } from '../api/api'
 import { toApiError } from '../api/ApiError'
 import { queryClient } from '../cache/queryClient'
@@ -58,7 +59,10 @@ export const saveListing = async ({ listing, body, displayName, clientId, publis
 /** The form as a stranger would see it, under the name that a first listing is about to give. */
 export const previewListing = async ({ listing, body, displayName }: ListingSave): Promise<Listing | undefined> => {
   const home = await api('POST /listings/preview', { body: { ...body, id: listing?.id } })
-  return home.withheld ? undefined : { ...home, owner: { ...home.owner, displayName: currentUser()?.displayName ?? displayName } }
+  if (home.withheld) {
+    return undefined
+  }
+  return currentUser()?.displayName ? home : { ...home, owner: { ...home.owner, displayName: maskName(displayName, { ...body, approxArea: home.approxArea }) } }
 }
 
 export const changeStatus = async (id: string, status: OwnerStatus): Promise<void> => {
