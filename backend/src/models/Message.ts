@@ -2,8 +2,11 @@ import { model, Schema, type Types } from 'mongoose'
 import { MESSAGE_KINDS, type Answer, type MessageKind } from '@latchkey/contract/schemas/messaging'
 import { PLAIN, userRef } from './fields'
 
+/** `maskedValue` is to an answer what `maskedBody` is to a message. */
+type StoredAnswer = Answer & { maskedValue?: string }
+
 /** What an enquiry tells of the renter. It is erased when they close their account. */
-export interface EnquiryDetails { answers?: Answer[], moveIn?: string, householdSize?: number, pets?: boolean }
+export interface EnquiryDetails { answers?: StoredAnswer[], moveIn?: string, householdSize?: number, pets?: boolean }
 
 export interface StoredMessage extends EnquiryDetails {
   _id: Types.ObjectId
@@ -27,7 +30,7 @@ const schema = new Schema<StoredMessage>({
   kind: { type: String, enum: MESSAGE_KINDS, required: true },
   body: { type: String, required: true },
   maskedBody: String,
-  answers: { type: [new Schema<Answer>({ questionId: String, question: String, value: String }, { ...PLAIN, _id: false })], default: undefined },
+  answers: { type: [new Schema<StoredAnswer>({ questionId: String, question: String, value: String, maskedValue: String }, { ...PLAIN, _id: false })], default: undefined },
   moveIn: String,
   householdSize: Number,
   pets: Boolean,

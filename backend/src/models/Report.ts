@@ -22,7 +22,7 @@ export interface StoredReport {
   subjectKey?: string
   reason: ReportReason
   details: string
-  /** What moderators read in their place, once the address that they mention has been erased. */
+  /** What moderators read in their place. It is masked when the report is made, since the address may later be changed or erased. */
   maskedDetails?: string
   status: ReportStatus
   createdAt: Date
@@ -32,7 +32,7 @@ export interface StoredReport {
   unlinked?: true
 }
 
-// Shard key: _id, hashed. One user's writes take turns, so "one open report" needs no unique index.
+// One user's writes take turns, so "one open report" needs no unique index.
 const schema = new Schema<StoredReport>({
   reporterId: { ...userRef, required: false },
   targetType: { type: String, enum: REPORT_TARGETS, required: true },

@@ -73,7 +73,7 @@ export const readReportedMessages = async (caller: Caller, id: string, { cursor,
       kind,
       body: bodies[index] ?? '',
       answers: answers.map((answer) => {
-        const [question = '', value = ''] = maskForModerators([answer.question, answer.value], home?.listing)
+        const [question = '', value = ''] = maskForModerators([answer.question, answer.maskedValue ?? answer.value], home?.listing)
         return { ...answer, question, value }
       }),
       from: senderId.equals(renterId) ? 'renter' : 'landlord',

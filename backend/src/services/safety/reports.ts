@@ -10,17 +10,19 @@ import { Conversation } from '@/models/Conversation'
 import { Report, UNSETTLED, type StoredReport } from '@/models/Report'
 import type { StoredUser } from '@/models/User'
 import { holdOpen, writeAs } from '@/services/accounts/writeAs'
-import { loadHome, loadHomes } from '@/services/listings/homes'
+import { loadHome, loadHomes, type Home } from '@/services/listings/homes'
+import { maskReport } from '@/services/privacy/maskReport'
 import { cardOrWithheldView } from '@/services/privacy/views'
 
 type ReportView = z.input<typeof reportSchema>
-type Target = Pick<StoredReport, 'listingId' | 'listingText'> & { subjectId: Types.ObjectId }
+type Target = Pick<StoredReport, 'listingId' | 'listingText'> & { subjectId: Types.ObjectId, home?: Home }
 
 /** What a report is about, if this reporter may know that it exists. */
 const findTarget: Record<ReportTarget, (id: string, reporterId: Types.ObjectId) => Promise<Target | undefined>> = {
   listing: async (id) => {
-    const listing = (await loadHome(id))?.listing
-    return listing && listing.status !== 'draft' ? { listingId: listing._id, listingText: listing.masked, subjectId: listing.ownerId } : undefined
+    const home = await loadHome(id)
+    const listing = home?.listing
+    return listing && listing.status !== 'draft' ? { listingId: listing._id, listingText: listing.masked, subjectId: listing.ownerId, home } : undefined
   },
   conversation: async (id, reporterId) => {
     const conversation = await Conversation.findOne({ _id: id, $or: [{ renterId: reporterId }, { landlordId: reporterId }] }).lean()
@@ -28,7 +30,7 @@ const findTarget: Record<ReportTarget, (id: string, reporterId: Types.ObjectId) 
       return undefined
     }
     const { listingId, renterId, landlordId } = conversation
-    return { listingId, subjectId: renterId.equals(reporterId) ? landlordId : renterId }
+    return { listingId, subjectId: renterId.equals(reporterId) ? landlordId : renterId, home: await loadHome(listingId) }
   },
 }
 
@@ -54,10 +56,10 @@ export const fileReport = async (user: StoredUser, input: ReportInput): Promise<
     if (!target) {
       throw notFound()
     }
-    const { subjectId, ...about } = target
+    const { subjectId, home, ...about } = target
     const subject = await holdOpen(subjectId)
     const link = subject ? { subjectId, subjectKey: emailKeyOf(subject.email) } : { unlinked: true as const }
-    return (await Report.create({ ...input, ...about, ...link, reporterId: user._id })).toObject()
+    return (await Report.create({ ...input, ...about, ...link, maskedDetails: maskReport(input.details, home?.listing), reporterId: user._id })).toObject()
   })
   return (await reportViews([report]))[0] as ReportView
 }
