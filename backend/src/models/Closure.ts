@@ -6,14 +6,14 @@ export interface StoredClosure {
   /** The closed user's id. */
   _id: Types.ObjectId
   emailKey: string
-  /** The queue id of the mail that confirms it. Any mail to that address from then on is to be left alone. */
-  confirmationId: Types.ObjectId
+  /** The queue id of the mail that confirms it. Any mail to that address from then on is to be left alone. A closing that a restore repeats has none. */
+  confirmationId?: Types.ObjectId
   createdAt: Date
 }
 
 // Small: a record lasts a few seconds.
 export const Closure = model('Closure', new Schema<StoredClosure>({
   emailKey: { type: String, required: true },
-  confirmationId: { type: Schema.Types.ObjectId, required: true },
+  confirmationId: Schema.Types.ObjectId,
   createdAt: { ...timeNow, index: true },
 }, PLAIN), 'closures')

@@ -16,7 +16,7 @@ export const privacyWords = defineWords({
   heldWhy: 'We use these to provide the service that you ask for. Reports, suspensions and limits serve our legitimate interest in keeping people safe from scams and abuse.',
 
   seen: 'Who sees it',
-  seenName: 'People you message see your name and what you send. Anyone can see the name on a listing. No other user is shown your email address.',
+  seenName: 'People you message see your name and what you send. Anyone can see the name on a listing, less any address in it. No other user is shown your email address.',
   seenAddress: 'A home\'s address is shown only to its owner and to renters who have enquired about it. We never put it in an email, a notification or a shared link.',
   seenModerators: 'Moderators can read a conversation only when one of the two people in it has reported it. They are not shown addresses.',
   seenBlocks: 'Nobody is told that you have blocked them, or that it was you who reported them.',
@@ -35,7 +35,7 @@ export const privacyWords = defineWords({
 
   closing: 'When you close your account',
   closingErased: 'Your name, email address, saved homes, alerts and blocks are erased within seconds, and so are the addresses, text and photos of your listings. Of a published listing we keep only basic facts such as its rent, size and area, which only moderators can see.',
-  closingBackups: 'A backup made before you closed still holds your data, until that backup is deleted.',
+  closingBackups: 'A backup made before you closed still holds your data, until that backup is deleted. If we restore one, your account stays closed, unless we have also lost every later record.',
 
   rights: 'Your rights',
   rightsOwn: 'You can correct your name, download a copy of your data or close your account at any time, without asking us.',

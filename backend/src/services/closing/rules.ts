@@ -68,7 +68,7 @@ export const RULES: ClosingRule[] = [
     model: Mail,
     end: ({ emailKey }) => Mail.deleteMany({ emailKey }),
     // Ids rise with time, so this spares the confirmation and any mail to a new account at that address.
-    erase: ({ emailKey, confirmationId }) => eraseFromOutbox(emailKey, (mailId) => mailId >= String(confirmationId)),
+    erase: async ({ emailKey, confirmationId }) => confirmationId && eraseFromOutbox(emailKey, (mailId) => mailId >= String(confirmationId)),
   },
   {
     model: Closure,

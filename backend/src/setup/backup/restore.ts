@@ -1,8 +1,9 @@
 import { mongo } from 'mongoose'
 import { database } from '@/database/connection'
 import { OperatorError } from '@/errors'
-import { prepareDatabase } from '@/setup/database/openDatabase'
+import { prepareData } from '@/setup/database/openDatabase'
 import { readArchive } from './archive'
+import { honourClosings, rememberClosings } from './closings'
 import { dataCollections, whileRestoring } from './restoreMark'
 
 const BATCH_BYTES = 4 * 1024 * 1024
@@ -43,8 +44,10 @@ const load = async (file: string, onRecord: () => void): Promise<void> => {
   await flush()
 }
 
-/** Replaces the database with a backup, and gives the number of records. Nothing changes until the whole file has been checked. */
-export const restore = async (file: string, overwrite: boolean, onProgress: (done: number, total: number) => void): Promise<number> => {
+export interface Restored { records: number, closedAgain: number }
+
+/** Replaces the database with a backup, but keeps closed accounts closed. Nothing changes until the whole file has been checked. */
+export const restore = async (file: string, overwrite: boolean, onProgress: (done: number, total: number) => void): Promise<Restored> => {
   await requireNoServer()
   if (!overwrite) {
     await requireEmpty()
@@ -55,13 +58,14 @@ export const restore = async (file: string, overwrite: boolean, onProgress: (don
   }
 
   let done = 0
-  await whileRestoring(async () => {
+  return whileRestoring(async () => {
+    await rememberClosings()
     // Emptied and not dropped, so that a cluster keeps its sharding.
     for (const collection of await dataCollections()) {
       await collection.deleteMany()
     }
     await load(file, () => onProgress(++done, total))
+    await prepareData()
+    return { records: total, closedAgain: await honourClosings() }
   })
-  await prepareDatabase()
-  return total
 }

@@ -25,8 +25,8 @@ const restoreCommand = new Command('restore')
     const progress = createProgress()
     // The database is left unprepared, or it would never look empty.
     await withDatabase(async () => {
-      const records = await restore(file, overwrite, (done, total) => progress(done === 0 ? `Checking: ${total} records` : `Restoring: ${done} of ${total} records`))
-      console.log(`Restored ${records} records from ${file}.`)
+      const { records, closedAgain } = await restore(file, overwrite, (done, total) => progress(done === 0 ? `Checking: ${total} records` : `Restoring: ${done} of ${total} records`))
+      console.log(`Restored ${records} records from ${file}. Accounts closed again: ${closedAgain}.`)
     }, async () => undefined).finally(unlock)
   })
 

@@ -8,8 +8,7 @@ import { createTeardown, type Stop } from '@/setup/teardown'
 import { joinPrivateDatabase } from './privateDatabase'
 
 /** Brings the data up to this release, and builds the indexes of every model that has been loaded. */
-export const prepareDatabase = async (): Promise<void> => {
-  await requireWholeRestore()
+export const prepareData = async (): Promise<void> => {
   await migrate()
   await Promise.all(Object.values(mongoose.models).map(async (model) => {
     await model.createCollection()
@@ -17,6 +16,8 @@ export const prepareDatabase = async (): Promise<void> => {
   }))
   await loadSecret()
 }
+
+export const prepareDatabase = (): Promise<void> => requireWholeRestore().then(prepareData)
 
 /** Connects to the named database or the private one, until the returned function is called. */
 export const openDatabase = async (prepare: () => Promise<void> = prepareDatabase): Promise<Stop> => {
