@@ -148,6 +148,22 @@ test('an unknown email is told that there is no account, and is left with none',
   const code = await askForCode(site, server, email)
   await site.getByLabel('Six-digit code').fill(code)
   await expect(site.getByRole('alert')).toHaveText('There is no account for this email address.')
+  await expect(site.getByRole('textbox', { name: 'Email address' })).toBeFocused()
   await inspect(site, 'site-closing-unknown')
   expect(await site.context().cookies()).toEqual([])
+})
+
+test('the sign-in form takes no focus on arrival, and keeps it once it is in use', async ({ site, server }) => {
+  await site.goto('/close-account')
+  const field = site.getByRole('textbox', { name: 'Email address' })
+  await expect(field).toBeVisible()
+  await expect(field).not.toBeFocused()
+  await field.fill('not an email')
+  await site.getByRole('button', { name: 'Send code' }).press('Enter')
+  await expect(field).toHaveAttribute('aria-invalid', 'true')
+  await expect(field).toBeFocused()
+
+  await askForCode(site, server, newEmail())
+  await site.getByRole('button', { name: 'Use a different email' }).press('Enter')
+  await expect(field).toBeFocused()
 })

@@ -4,7 +4,7 @@ import Button from '@mui/material/Button'
 import LinearProgress from '@mui/material/LinearProgress'
 import TextField from '@mui/material/TextField'
 import Typography from '@mui/material/Typography'
-import type { FormEvent, ReactElement } from 'react'
+import { useEffect, useRef, type FormEvent, type ReactElement } from 'react'
 import { common } from '@latchkey/client/lang/common'
 import { signInWords } from '@latchkey/client/lang/signIn'
 import { useSignIn, type SignInOptions } from '@latchkey/client/session/useSignIn'
@@ -25,8 +25,17 @@ export const SignInForm = ({ title = signInWords('title'), heading = 'h2', title
     event.preventDefault()
     void (asksForEmail ? flow.sendCode() : flow.retry?.())
   }
+  const form = useRef<HTMLFormElement>(null)
+  const isInUse = useRef(false)
+  // A change of step removes the control that had the focus, and a wait disables it. The step's field takes it back.
+  useEffect(() => {
+    const focused = document.activeElement
+    if (isInUse.current && (!focused || focused.contains(form.current) || focused.matches(':disabled'))) {
+      form.current?.querySelector('input')?.focus()
+    }
+  }, [flow.step, flow.busy, flow.locked])
   return (
-    <Box component="form" noValidate onSubmit={submit} sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2 }}>
+    <Box ref={form} component="form" noValidate onFocus={() => isInUse.current = true} onSubmit={submit} sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2 }}>
       <Typography id={titleId} variant="h2" component={heading} sx={{ pr: 4 }}>{asksForEmail ? title : signInWords('codeTitle')}</Typography>
       <Typography color="textSecondary">{asksForEmail ? signInWords('intro') : flow.instruction}</Typography>
       {asksForEmail ? (
