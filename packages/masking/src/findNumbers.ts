@@ -122,7 +122,9 @@ const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boo
     return false
   }
   const next = wordAfter(words, to)
-  const standsAlone = !next || AFTER_A_LABEL.has(next.text) || COUNTS_NOTHING.has(next.text)
+  // "We had 47 repainted."
+  const endsOnAVerb = next?.text.endsWith('ed') && !wordAfter(words, to + 1)
+  const standsAlone = !next || AFTER_A_LABEL.has(next.text) || COUNTS_NOTHING.has(next.text) || (value > LATEST_HOUR && endsOnAVerb === true)
   const label = start < from ? words[from - 1]?.text : undefined
   if (/^[a-z]$/.test(text)) {
     return label !== undefined && (standsAlone || words[from]?.capital === true)

@@ -1,4 +1,4 @@
-import { COMPASS_POINTS, FLOOR_WORDS, LEADING_TYPES, NUMBER_WORDS, spellingsOf, typeSpelt, UNIT_WORDS, type NameType } from './vocabulary/addressWords'
+import { COMPASS_POINTS, FLOOR_WORDS, LEADING_TYPES, NUMBER_WORDS, spellingsOf, TRAILING_ADJECTIVES, typeSpelt, UNIT_WORDS, type NameType } from './vocabulary/addressWords'
 import { isEveryday } from './vocabulary/everydayWords'
 import { readWords, type Word } from './words'
 
@@ -47,7 +47,7 @@ const isNumber = (term: string, previous: string | undefined): boolean =>
 const endsName = (terms: string[], index: number, length: number): boolean => {
   const rest = terms.slice(index + 1, index + 3)
   const kind = typeSpelt(terms[index])?.kind
-  const carriesOn = typeSpelt(rest[0]) && rest[0] !== 'st'
+  const carriesOn = TRAILING_ADJECTIVES.has(rest[0]) || (typeSpelt(rest[0]) && rest[0] !== 'st')
   return length > 1 && kind !== undefined && !carriesOn && (kind !== 'place' || !rest.some(typeSpelt))
 }
 

@@ -31,6 +31,9 @@ export const typeSpelt = (word: string | undefined): NameType | undefined => NOT
 /** Welsh puts the type first: Ffordd y Felin. */
 export const LEADING_TYPES = wordSet('ffordd heol stryd lon rhodfa')
 
+/** And the adjective last: Ffordd Garth Uchaf. */
+export const TRAILING_ADJECTIVES = wordSet('uchaf isaf ganol fawr mawr fach bach newydd')
+
 /** Each list's last form is blank where people also leave the word out. The last line is Welsh mutations. */
 const SYNONYMS = groups(`st/saint/ great/gt/grt little/lt upper/upr/up/ lower/lwr/lr/ north/n/nth south/s/sth east/e west/w mount/mt back/bk/
   northern/n/nth southern/s/sth eastern/e western/w and/n/ y/yr/ the/
