@@ -64,5 +64,7 @@ export interface Gazetteer {
   ordinaryWords: Set<string>
 }
 
+export const isTown = ({ kind }: { kind: PlaceKind }): boolean => kind === 'city' || kind === 'town'
+
 /** A place as the rest of the product sees it. */
 export const toPlace = ({ id, label, kind, lat, lng, bounds }: Place): Place => ({ id, label, kind, lat, lng, bounds })

@@ -1,6 +1,6 @@
 // Chooses the places that homes can be said to be in.
 import { milesBetween } from '@latchkey/contract/rules/geometry'
-import type { NamedPlace } from '../format'
+import { isTown, type NamedPlace } from '../format'
 import { milesAcrossHalf } from '../ground'
 import { groupBy } from '../lists'
 import { isCampus } from '../spelling'
@@ -17,8 +17,6 @@ const OVERSHADOWED_MILES = 0.75
 const FAMILIAR_REACH_MILES = 0.8
 /** A suburb's rank can be that of its whole ward or borough. */
 const LARGEST_SUBURB_RANK = 4.7
-
-const isTown = ({ kind }: Draft): boolean => kind === 'city' || kind === 'town'
 
 const isFit = ({ name, kind, council, counted, familiar }: Draft): boolean => {
   if (!council || kind === 'station' || isCampus(name)) {

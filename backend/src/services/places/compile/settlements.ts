@@ -1,6 +1,7 @@
 // Works out what the sources leave unsaid of each place: what it is part of, how far it reaches and how likely it is to be meant.
 import type { PlaceKind } from '@latchkey/contract/choices'
 import { milesBetween, type Bounds, type Point } from '@latchkey/contract/rules/geometry'
+import { isTown } from '../format'
 import { reaching } from '../ground'
 import { cheapest, groupBy } from '../lists'
 import type { PostcodeTable } from '../postcodeTable'
@@ -39,8 +40,6 @@ const LARGEST_AREA_POPULATION = 30_000
 /** With fewer postcodes than this in the square mile around it, a place is out in the country. */
 const URBAN_POSTCODES = 40
 const FAMILIAR = { leastRank: 3.7, bonus: 0.15 }
-
-const isTown = ({ kind }: { kind: PlaceKind }): boolean => kind === 'city' || kind === 'town'
 
 /** Half the side of a square that would hold that many people. */
 const milesFor = (population: number): number => 0.25 + Math.sqrt(population) / 190

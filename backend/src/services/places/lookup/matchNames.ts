@@ -1,4 +1,4 @@
-import type { Gazetteer, NamedPlace } from '../format'
+import { isTown, type Gazetteer, type NamedPlace } from '../format'
 import { firstNotBefore } from '../lists'
 import { keysStarting, LONG_NAME_LETTERS, NAME_COST, UNFINISHED_TYPO_LETTERS, WELL_KNOWN } from '../nameIndex'
 import { rowsNear, withinEdits } from '../typoIndex'
@@ -38,8 +38,6 @@ const ANY_PLACE_LETTERS = 6
 const TWO_TYPOS_LETTERS = 7
 /** From this length, few names are one letter from another. */
 const ANY_TYPO_LETTERS = 9
-
-const isTown = ({ kind }: NamedPlace): boolean => kind === 'town' || kind === 'city'
 
 const matchAt = ({ places, names }: Gazetteer, row: number, cost: number): Match => {
   const position = names.places[row] ?? 0
@@ -87,7 +85,7 @@ export const matchStart = (gazetteer: Gazetteer, key: string, limit: number): Ma
 }
 
 /** The longer the name and the better known the place, the further from it the text can be and still leave no doubt. */
-const allowanceFor = (typed: string, key: string, place: NamedPlace): number => {
+const isPlausible = (typed: string, key: string, place: NamedPlace): boolean => {
   const letters = tellingLetters(typed, key)
   const isWellKnown = letters >= TWO_TYPOS_LETTERS && place.rank >= WELL_KNOWN
   const assurances = [
@@ -95,46 +93,51 @@ const allowanceFor = (typed: string, key: string, place: NamedPlace): number => 
     isTown(place) && isWellKnown && (place.rank >= LARGE_TOWN || letters >= ANY_TYPO_LETTERS),
     letters >= LONG_NAME_LETTERS && isWellKnown,
   ]
-  return SLIP.likely * (1 + assurances.filter(Boolean).length)
+  return withinSlips(typed, key, SLIP.likely * (1 + assurances.filter(Boolean).length))
 }
 
-const typoCost = (typed: string, key: string, place: NamedPlace, nameCost: number, isWord: boolean): number | undefined => {
+/** An English word is taken as it stands, unless it is one letter from a town ("Leads") or a city spelt by ear ("Bristle"). */
+const couldBeMistypedAsWord = (typed: string, key: string, place: NamedPlace): boolean =>
+  isTown(place) && (withinEdits(typed, key, 1) || (place.kind === 'city' && withinSlips(typed, key, 2 * SLIP.likely)))
+
+const typoCost = (typed: string, key: string, place: NamedPlace, nameCost: number): number | undefined => {
   const wellKnown = place.rank >= WELL_KNOWN
-  const isOneOff = withinEdits(typed, key, 1)
-  // Any one typo finds a town, even if it makes a word, as in "Leads".
-  if (isOneOff && isTown(place) && (nameCost === NAME_COST.own || !isWord)) {
-    return COST.oneTypo
-  }
-  // Otherwise a word is taken as it stands, unless it is a city spelt by ear, as in "Bristle".
-  if (isWord && (place.kind !== 'city' || nameCost !== NAME_COST.own || !withinSlips(typed, key, 2 * SLIP.likely))) {
-    return undefined
-  }
   if ((typed.length < ANY_PLACE_LETTERS || (typed[0] !== key[0] && typed.length < TWO_TYPOS_LETTERS)) && !wellKnown && !isTown(place)) {
     return undefined
   }
-  const isPlausible = (): boolean => withinSlips(typed, key, allowanceFor(typed, key, place))
-  if (isOneOff) {
-    return isPlausible() ? COST.oneTypo + (place.rank >= FAMOUS ? 0 : COST.lesserPlace) : undefined
+  if (withinEdits(typed, key, 1)) {
+    if (isTown(place)) {
+      return COST.oneTypo
+    }
+    return isPlausible(typed, key, place) ? COST.oneTypo + (place.rank >= FAMOUS ? 0 : COST.lesserPlace) : undefined
   }
   if (typed[0] !== key[0] || nameCost === NAME_COST.other) {
     return undefined
   }
   if (typed.length >= (wellKnown ? TWO_TYPOS_LETTERS : LONG_NAME_LETTERS) && withinEdits(typed, key, 2)) {
-    return isPlausible() ? COST.twoTypos : undefined
+    return isPlausible(typed, key, place) ? COST.twoTypos : undefined
   }
   const mayBeUnfinished = wellKnown && typed.length >= UNFINISHED_TYPO_LETTERS && withinEdits(typed, key, 1, true)
   return mayBeUnfinished && (place.rank >= LARGE_TOWN || startsWithinSlip(typed, key)) ? COST.unfinishedTypo : undefined
 }
 
-/** The places whose names are a typo or two away from this key. */
-export const matchTypos = (gazetteer: Gazetteer, typed: string): Match[] => {
+/** The places, of some rank or more, whose names are a typo or two away from this key. */
+export const matchTypos = (gazetteer: Gazetteer, typed: string, leastRank: number = -Infinity): Match[] => {
   const { names, places } = gazetteer
   const isWord = gazetteer.ordinaryWords.has(typed)
+  // Places are in order of rank, so their positions rule most out without a look at any.
+  const tooMinor = firstNotBefore(places.length, (position) => (places[position]?.rank ?? 0) >= leastRank)
   const matches = []
   for (const row of typed.length < ONE_TYPO_LETTERS ? [] : rowsNear(names.typos, typed, typed.length < TWO_TYPOS_LETTERS ? 1 : 2)) {
+    const position = names.places[row] ?? 0
+    if (position >= tooMinor) {
+      continue
+    }
     const key = names.keys[row] ?? ''
-    const cost = typoCost(typed, key, places[names.places[row] ?? 0] as NamedPlace, names.costs[row] ?? 0, isWord)
-    if (cost) {
+    const place = places[position] as NamedPlace
+    const nameCost = names.costs[row] ?? 0
+    const cost = typoCost(typed, key, place, nameCost)
+    if (cost && (!isWord || (nameCost === NAME_COST.own && couldBeMistypedAsWord(typed, key, place)))) {
       matches.push({ ...matchAt(gazetteer, row, cost + (typed[0] === key[0] ? 0 : COST.firstLetter)), mistyped: true })
     }
   }

@@ -33,14 +33,11 @@ export const withinSlips = (typed: string, key: string, allowance: number, typed
     t++
     k++
   }
-  const after = (cost: number, typedLetters: number, keyLetters: number): boolean => withinSlips(typed, key, allowance - cost, t + typedLetters, k + keyLetters)
-  if (t === typed.length) {
-    return true
-  }
-  return after(SLIP.likely, 0, 1)
-    || after(costOf(isLikelyExtra(typed, t)), 1, 0)
-    || after(costOf(isMistakenFor(typed.charAt(t), key.charAt(k))), 1, 1)
-    || (typed[t] === key[k + 1] && typed[t + 1] === key[k] && after(SLIP.likely, 2, 2))
+  return t === typed.length || (allowance > 0 && (
+    withinSlips(typed, key, allowance - SLIP.likely, t, k + 1)
+    || withinSlips(typed, key, allowance - costOf(isLikelyExtra(typed, t)), t + 1, k)
+    || withinSlips(typed, key, allowance - costOf(isMistakenFor(typed.charAt(t), key.charAt(k))), t + 1, k + 1)
+    || (typed[t] === key[k + 1] && typed[t + 1] === key[k] && withinSlips(typed, key, allowance - SLIP.likely, t + 2, k + 2))))
 }
 
 /** Whether one likely slip turns the start of `key` into `typed`. */

@@ -31,10 +31,10 @@ const matchText = (gazetteer: Gazetteer, words: string[], nameWords?: number): M
     return direct.filter(({ place, exact, score }) => exact ? score >= DESPITE_ABROAD.exact : place.rank >= DESPITE_ABROAD.unfinished && keyOf(place.name).startsWith(key))
   }
   const exact = direct.filter((match) => match.exact)
-  const typos = direct.length === LIMIT || nameWords || gazetteer.abroad.has(words.at(-1) ?? '') ? [] : matchTypos(gazetteer, key)
+  const typos = direct.length === LIMIT || nameWords || gazetteer.abroad.has(words.at(-1) ?? '') ? [] : matchTypos(gazetteer, key, exact.length > 0 ? DESPITE_EXACT : undefined)
   if (exact.length > 0) {
     const below = Math.min(...exact.map(({ score }) => score)) - 0.01
-    return bestOf([...direct, ...typos.filter(({ place }) => place.rank >= DESPITE_EXACT && key.length > 4).map((match) => ({ ...match, score: Math.min(match.score, below) }))], LIMIT)
+    return bestOf([...direct, ...(key.length > 4 ? typos : []).map((match) => ({ ...match, score: Math.min(match.score, below) }))], LIMIT)
   }
   // What has been typed so far is more likely right than wrong, unless it starts nothing of note.
   const doubt = Math.max(0, (direct[0]?.score ?? 0) - 1.5)
