@@ -40,7 +40,7 @@ for (const { name, where, root: base, open } of INTERFACES) {
     await expect(reader.getByRole('link', { name: home.title })).toHaveAttribute('href', `${server.url}/homes/${home.id}`)
     await inspect(reader, 'alert-mail')
     await reader.getByRole('link', { name: 'See all' }).click()
-    await expect(reader.getByText(home.title)).toBeVisible()
+    await expect(reader.locator(`a[href="/homes/${home.id}"]`)).toHaveText(home.title)
 
     await reader.setContent(html)
     await reader.getByRole('link', { name: 'Unsubscribe' }).click()
