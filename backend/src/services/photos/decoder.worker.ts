@@ -44,7 +44,8 @@ process.on('message', (task: Task) => {
   const watch = setInterval(() => process.memoryUsage.rss() > task.mostMemory && die(), WATCH_MS)
   void convert(task).catch((): Outcome => ({ fault: 'damagedPhoto' })).then((outcome) => {
     clearInterval(watch)
-    process.send?.(outcome)
+    // The pixels lie outside the heap, so they would otherwise pile up over several photos.
+    process.send?.(outcome, () => setImmediate(() => globalThis.gc?.()))
   })
 })
 

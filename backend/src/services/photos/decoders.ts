@@ -19,7 +19,7 @@ const end = (decoder: ChildProcess): boolean => leaveIdle(decoder).kill('SIGKILL
 
 const start = (): ChildProcess => {
   // Its output is dropped, because a decoder's complaints can quote the file.
-  const decoder = fork(workerPath('decoder'), { serialization: 'advanced', stdio: 'ignore', execArgv: [] })
+  const decoder = fork(workerPath('decoder'), { serialization: 'advanced', stdio: 'ignore', execArgv: ['--expose-gc'] })
   decoder.unref()
   decoder.channel?.unref()
   return decoder.on('exit', () => leaveIdle(decoder))
