@@ -72,16 +72,14 @@ test('a decoder that runs out of memory costs only its own photo, whose sender i
   await expectMemoryBack()
 })
 
-test('with no cap, a photo that is far larger than its header says is stopped short', async () => {
+test('with no cap, a photo that is far larger than its header says is refused before it is decoded', async () => {
   const understated = await avif()
   const size = understated.indexOf('ispe') + 8
   understated.writeUInt32BE(4_000, size)
   understated.writeUInt32BE(3_000, size + 4)
   memory = watchMemory(server.child.pid)
-  for (const status of await statusesOf([understated, understated])) {
-    expect([400, 413]).toContain(status)
-  }
-  expect(memory.peak() - memory.first).toBeLessThan(1_400)
+  expect(await statusesOf([understated, understated])).toEqual([400, 400])
+  expect(memory.peak() - memory.first).toBeLessThan(500)
   await expectMemoryBack()
 })
 

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { readFile } from 'node:fs/promises'
 import { request } from 'node:http'
+import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 import { jest } from '@jest/globals'
 import { addDays } from 'date-fns'
@@ -13,6 +14,7 @@ import { database } from '@/database/connection'
 import { PhotoChunk } from '@/models/PhotoChunk'
 import { PhotoFile } from '@/models/PhotoFile'
 import { RateCounter } from '@/models/RateCounter'
+import { decode } from '@/services/photos/decoders'
 import { erasePhotosOf, purgeUnusedPhotos } from '@/services/photos/photos'
 import { inOwnQueue } from '@/services/photos/uploadQueue'
 import { homeFields, picture, publishHome, sendPhoto, uploadPhoto } from '../support/publishing'
@@ -159,6 +161,12 @@ describe('what is refused', () => {
     expect(response.statusCode).toBe(413)
     expect(String(await buffer(response))).toMatch(/limit of 2 MB/)
     upload.destroy()
+  })
+
+  test('a photo whose decoder passes its allowance of memory, while the next is taken', async () => {
+    const bytes = await picture(6000, 4000).jpeg({ progressive: true }).toBuffer()
+    expect(await decode(() => Readable.from([bytes]), { mostPixels: 25_000_000, mostMemory: 1 }, { reuse: true })).toEqual({ fault: 'outOfMemory' })
+    await uploadPhoto(landlord)
   })
 
   test('a form with no photo, two photos or a broken body', async () => {

@@ -13,6 +13,7 @@ import type { Receive } from '@/services/photos/photos'
 
 /** More than a form's boundaries, headers and other fields can add to its photo. */
 const WRAPPING = 64 * 1024
+const PIECE = 64 * 1024
 
 const tooManyBytes = (): Error => tooLarge(listingFaults('photoTooLarge', { size: formatFileSize(settings.MAX_PHOTO_BYTES) }))
 
@@ -28,6 +29,14 @@ const into = (file: FileHandle): StorageEngine => ({
   _handleFile: (_request, { stream }, done) => void writeFile(file, stream).then(() => done(null, {}), done),
   _removeFile: (_request, _upload, done) => done(null),
 })
+
+const piecesOf = async function* (file: FileHandle): AsyncIterable<Uint8Array> {
+  const { size } = await file.stat()
+  for (let position = 0; position < size; position += PIECE) {
+    const { buffer, bytesRead } = await file.read({ buffer: Buffer.allocUnsafe(PIECE), position })
+    yield buffer.subarray(0, bytesRead)
+  }
+}
 
 const refusalFor = (error: unknown): unknown => {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
@@ -49,10 +58,7 @@ export const photoIn = (request: Request, response: Response): Receive => async 
     if (!request.file) {
       throw badInput({ photo: listingWords('noPhoto') })
     }
-    return await use(async () => {
-      const bytes = Buffer.allocUnsafe((await file.stat()).size)
-      return bytes.subarray(0, (await file.read(bytes, 0, bytes.length, 0)).bytesRead)
-    })
+    return await use(() => piecesOf(file))
   } finally {
     await file.close()
   }

@@ -4,7 +4,7 @@ import { badInput, tooLarge } from '@/errors'
 import { listingWords } from '@/lang/listings'
 import { logger } from '@/logger'
 import type { Task } from './decoder.worker'
-import { decode } from './decoders'
+import { decode, type Original } from './decoders'
 import type { EncodedSizes } from './encode'
 
 const MEGAPIXEL = 1_000_000
@@ -13,21 +13,20 @@ const ROUNDING = 0.5
 const LARGE = 16 * MEGAPIXEL
 
 /** What a decoder may take: enough for the process and the file, and then for the costliest kind, a 12-bit AVIF with transparency. */
-const MEMORY = { base: 200 * 1024 * 1024, perPixel: 26 }
+const MEMORY = { base: 300 * 1024 * 1024, perPixel: 26 }
 
 export const CONVERTED_AT_ONCE = 2
 const inTurn = pLimit(CONVERTED_AT_ONCE)
 /** Some formats are decoded whole, so two large photos are never open together. */
 const largeInTurn = pLimit(1)
 
-const taskFor = (bytes: Uint8Array, mostPixels: number): Task => ({ bytes, mostPixels, mostMemory: MEMORY.base + mostPixels * MEMORY.perPixel })
+const taskFor = (mostPixels: number): Task => ({ mostPixels, mostMemory: MEMORY.base + mostPixels * MEMORY.perPixel })
 
-/** Turns an original into the sizes that are kept. `read` is called only when its turn comes, so a queue costs no memory. */
-export const convertPhoto = (read: () => Promise<Uint8Array>): Promise<EncodedSizes> => inTurn(async () => {
-  const bytes = await read()
+/** Turns an original into the sizes that are kept. It is read only when its turn comes, so a queue costs no memory. */
+export const convertPhoto = (original: Original): Promise<EncodedSizes> => inTurn(async () => {
   const mostPixels = (settings.MAX_PHOTO_MEGAPIXELS + ROUNDING) * MEGAPIXEL
-  const first = await decode(taskFor(bytes, Math.min(LARGE, mostPixels)), { reuse: true })
-  const outcome = 'pixels' in first && first.pixels <= mostPixels ? await largeInTurn(() => decode(taskFor(bytes, first.pixels), { reuse: false })) : first
+  const first = await decode(original, taskFor(Math.min(LARGE, mostPixels)), { reuse: true })
+  const outcome = 'pixels' in first && first.pixels <= mostPixels ? await largeInTurn(() => decode(original, taskFor(first.pixels), { reuse: false })) : first
   if ('sizes' in outcome) {
     return outcome.sizes
   }

@@ -7,7 +7,8 @@ import sharp from 'sharp'
 import { workerPath } from '@/config/paths'
 import { encodeSizes, type EncodedSizes } from './encode'
 
-export interface Task { bytes: Uint8Array, mostPixels: number, mostMemory: number }
+/** Sent after the pieces of the file that it is about. */
+export interface Task { mostPixels: number, mostMemory: number }
 
 /** A photo with more pixels than its task allows is only measured. */
 export type Outcome = { sizes: EncodedSizes } | { pixels: number } | { fault: 'notAPhoto' | 'damagedPhoto' | 'outOfMemory' }
@@ -21,7 +22,7 @@ const convertHeic = async (bytes: Uint8Array): Promise<EncodedSizes | undefined>
   return sizes
 }
 
-const convert = async ({ bytes, mostPixels }: Task): Promise<Outcome> => {
+const convert = async (bytes: Uint8Array, { mostPixels }: Task): Promise<Outcome> => {
   // The type is judged first, so that an upload never reaches sharp's readers of other formats, such as SVG.
   if (!ACCEPTED.includes((await fileTypeFromBuffer(bytes))?.ext ?? '')) {
     return { fault: 'notAPhoto' }
@@ -39,15 +40,18 @@ const convert = async ({ bytes, mostPixels }: Task): Promise<Outcome> => {
 /** `process.exit` would wait for the decoder to finish. */
 const die = (): boolean => process.kill(process.pid, 'SIGKILL')
 
-process.on('message', (task: Task) => {
+const run = (bytes: Uint8Array, task: Task): void => {
   // Decoding is on other threads, which leaves this one free to watch it.
   const watch = setInterval(() => process.memoryUsage.rss() > task.mostMemory && die(), WATCH_MS)
-  void convert(task).catch((): Outcome => ({ fault: 'damagedPhoto' })).then((outcome) => {
+  void convert(bytes, task).catch((): Outcome => ({ fault: 'damagedPhoto' })).then((outcome) => {
     clearInterval(watch)
     // The pixels lie outside the heap, so they would otherwise pile up over several photos.
     process.send?.(outcome, () => setImmediate(() => globalThis.gc?.()))
   })
-})
+}
+
+const pieces: Uint8Array[] = []
+process.on('message', (message: Uint8Array | Task) => message instanceof Uint8Array ? pieces.push(message) : run(Buffer.concat(pieces.splice(0)), message))
 
 // It ends with the server and no sooner, since a server that is told to stop first finishes its uploads.
 process.on('disconnect', die).on('SIGINT', () => undefined).on('SIGTERM', () => undefined)

@@ -3,6 +3,9 @@ import { fork, type ChildProcess } from 'node:child_process'
 import { workerPath } from '@/config/paths'
 import type { Outcome, Task } from './decoder.worker'
 
+/** Reads an upload from its start, a piece at a time, so that the server never holds it whole. */
+export type Original = () => AsyncIterable<Uint8Array>
+
 /** Long enough for the next photo of a batch to be spared the start of a process. */
 const IDLE_MS = 10_000
 
@@ -25,7 +28,16 @@ const start = (): ChildProcess => {
   return decoder.on('exit', () => leaveIdle(decoder))
 }
 
-const ask = (decoder: ChildProcess, task: Task): Promise<Outcome> => new Promise((resolve, reject) => {
+const feed = async (decoder: ChildProcess, original: Original, task: Task): Promise<void> => {
+  // A send fails only if the process has ended, which its exit explains better.
+  const send = (message: Uint8Array | Task): Promise<unknown> => new Promise((resolve) => decoder.send(message, resolve))
+  for await (const piece of original()) {
+    await send(piece)
+  }
+  await send(task)
+}
+
+const ask = (decoder: ChildProcess, original: Original, task: Task): Promise<Outcome> => new Promise((resolve, reject) => {
   const onExit = (code: number | null, signal: NodeJS.Signals | null): void => signal
     ? resolve({ fault: signal === 'SIGKILL' ? 'outOfMemory' : 'damagedPhoto' })
     : reject(new Error(`The photo decoder ended with code ${code}`))
@@ -33,15 +45,17 @@ const ask = (decoder: ChildProcess, task: Task): Promise<Outcome> => new Promise
     decoder.off('exit', onExit).off('error', reject)
     resolve(outcome)
   })
-  // A send fails only if the process has ended, which `onExit` explains better.
-  decoder.send(task, () => undefined)
+  feed(decoder, original, task).catch((error: unknown) => {
+    reject(error)
+    end(decoder)
+  })
 })
 
 /** Runs a task in a process of its own. With `reuse`, that may then wait a while for another. */
-export const decode = async (task: Task, { reuse }: { reuse: boolean }): Promise<Outcome> => {
+export const decode = async (original: Original, task: Task, { reuse }: { reuse: boolean }): Promise<Outcome> => {
   const [waiting] = idle.keys()
   const decoder = waiting ? leaveIdle(waiting) : start()
-  const outcome = await ask(decoder, task)
+  const outcome = await ask(decoder, original, task)
   if (reuse && decoder.signalCode === null) {
     idle.set(decoder, setTimeout(end, IDLE_MS, decoder).unref())
   } else {

@@ -7,18 +7,19 @@ import { DAY, spend } from '@/database/rateLimit'
 import { inTransaction } from '@/database/transaction'
 import { listingWords } from '@/lang/listings'
 import { convertPhoto } from './convert'
+import type { Original } from './decoders'
 import { deleteSomeFiles, writePhoto } from './photoFiles'
 import { inOwnQueue } from './uploadQueue'
 
 /** Receives an original, and lends `use` a way to read it. */
-export type Receive = <Result>(use: (read: () => Promise<Uint8Array>) => Promise<Result>) => Promise<Result>
+export type Receive = <Result>(use: (original: Original) => Promise<Result>) => Promise<Result>
 
 /** Takes a user's upload. It is kept for a while, and for good once a listing shows it. Limits are checked before any of it is received. */
 export const storeUpload = async (ownerId: Types.ObjectId, receive: Receive): Promise<Photo> => {
   const limit = settings.PHOTOS_PER_DAY
   const sizes = await inOwnQueue(String(ownerId), async (inTurn) => {
     await spend({ name: 'photos', limit, seconds: DAY, reason: listingWords('tooManyPhotos', { limit }) }, String(ownerId))
-    return receive((read) => inTurn(() => convertPhoto(read)))
+    return receive((original) => inTurn(() => convertPhoto(original)))
   })
   return writePhoto(ownerId, sizes, addDays(new Date(), RETENTION.unusedPhotoDays))
 }
