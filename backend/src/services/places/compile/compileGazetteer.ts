@@ -1,11 +1,11 @@
 import { widenBounds } from '@latchkey/contract/rules/geometry'
+import { englishWords } from '@/lang/englishWords'
 import type { Gazetteer, Layer, NamedPlace } from '../format'
 import { tidyPoint } from '../ground'
 import { buildNameIndex } from '../nameIndex'
 import { mergeTables } from '../postcodeTable'
 import { readExtracts } from '../sources/extracts'
 import { readMailwoman } from '../sources/mailwoman'
-import { readOrdinaryWords } from '../sources/ordinaryWords'
 import { keyOf } from '../spelling'
 import { nameAreas } from './areaNames'
 import { mapCouncils } from './councils'
@@ -35,5 +35,5 @@ export const compileGazetteer = (mailwomanFolder: string | undefined, imported: 
     const within = [...holders].flatMap((holder) => positions.get(holder) ?? [])
     return { id, label: labels.get(draft) ?? name, name, kind, ...tidyPoint(draft), bounds: widenBounds(draft.bounds), rank, within, area: areaNames.get(draft) }
   })
-  return { places, names: buildNameIndex(ranked), postcodes, ...areas, abroad: new Set(extracts.abroad.map(keyOf)), ordinaryWords: new Set(readOrdinaryWords()) }
+  return { places, names: buildNameIndex(ranked), postcodes, ...areas, abroad: new Set(extracts.abroad.map(keyOf)), ordinaryWords: englishWords(10, 20, 35) }
 }
