@@ -1,3 +1,4 @@
+import { toast } from 'react-toastify'
 import type { Platform } from '@latchkey/client/platform'
 
 /** The website and the back office share one cookie, so they share what is stored for its user too. */
@@ -12,5 +13,6 @@ export const browserPlatform: Platform = {
     write: async (key, value) => localStorage.setItem(STORAGE_PREFIX + key, value),
     remove: async (key) => localStorage.removeItem(STORAGE_PREFIX + key),
   },
-  notify: (message, tone) => void import('./Toasts').then(({ showToast }) => showToast(message, tone)),
+  // The same message is never shown twice at once.
+  notify: (message, type) => void toast(message, { type, toastId: message }),
 }

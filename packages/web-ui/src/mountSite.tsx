@@ -2,6 +2,7 @@ import CssBaseline from '@mui/material/CssBaseline'
 import { ThemeProvider } from '@mui/material/styles'
 import { startTransition, StrictMode, type ReactElement } from 'react'
 import { createRoot } from 'react-dom/client'
+import { ToastContainer } from 'react-toastify'
 import { ClientProvider } from '@latchkey/client/cache/ClientProvider'
 import { flushOfflineCache } from '@latchkey/client/cache/offlineCache'
 import { loadDevice } from '@latchkey/client/device/deviceStore'
@@ -25,6 +26,7 @@ export const mountSite = async (site: ReactElement): Promise<void> => {
       <ThemeProvider theme={theme}>
         <CssBaseline />
         <ClientProvider>{site}</ClientProvider>
+        <ToastContainer position="bottom-center" theme="dark" hideProgressBar />
       </ThemeProvider>
     </StrictMode>,
   ))
