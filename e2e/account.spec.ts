@@ -5,6 +5,7 @@ import { runCli } from '../backend/__tests__/support/processes'
 import { INTERFACES } from './support/accounts'
 import { DESKTOP, expect, PHONE, test } from './support/fixtures'
 import { inspect } from './support/inspect'
+import { signInToSite } from './support/signIn'
 
 for (const { name, where, open } of INTERFACES) {
   test(`Account shows and changes the name, preferences, blocks, reports and devices, ${where}`, async ({ device, server }) => {
@@ -143,4 +144,14 @@ test('the privacy page quotes the real periods, and leads to closing', async ({ 
   await inspect(site, 'site-privacy', { fullPage: true })
   await site.getByRole('main').getByRole('link', { name: 'Close your account' }).click()
   await expect(site).toHaveURL('/close-account')
+})
+
+test('with no connection the website cannot sign out, and says that it has not', async ({ site, server }) => {
+  await signInToSite(site, server)
+  await site.goto('/account')
+  const signOut = site.getByRole('main').getByRole('button', { name: 'Sign out', exact: true })
+  await expect(signOut).toBeVisible()
+  await site.context().setOffline(true)
+  await signOut.click()
+  await expect(site.getByText('You are still signed in, and nothing was removed.')).toBeVisible()
 })

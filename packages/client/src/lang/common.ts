@@ -9,6 +9,7 @@ export const common = defineWords({
   account: 'Account',
   signIn: 'Sign in',
   signOut: 'Sign out',
+  stillSignedIn: 'You are still signed in, and nothing was removed. %{cause}',
   cancel: 'Cancel',
   close: 'Close',
   save: 'Save',

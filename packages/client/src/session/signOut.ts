@@ -1,5 +1,6 @@
 import { api } from '../api/api'
 import { toApiError } from '../api/ApiError'
+import { common } from '../lang/common'
 import { platform } from '../platform'
 import { leaveSession } from './session'
 
@@ -7,7 +8,7 @@ import { leaveSession } from './session'
 export const signOut = async (): Promise<void> => {
   const failure = await api('POST /auth/sign-out').then(() => undefined, toApiError)
   if (failure?.passing && !platform.vault) {
-    platform.notify(failure.message, 'error')
+    platform.notify(common('stillSignedIn', { cause: failure.message }), 'error')
     return
   }
   leaveSession()
