@@ -26,6 +26,10 @@ test('Acceptance check 1: in the app, a guest searches Leeds within 5 miles, see
   await app.goBack()
   await openTab(app, 'Shortlist')
   await expect(app.getByText('Tap the heart on a home to keep it here.')).toBeVisible()
+  // The Search tab lies underneath, and must be out of the keyboard's reach.
+  const covered = app.getByRole('textbox', { name: 'Town, area or postcode', includeHidden: true })
+  await covered.focus()
+  await expect(covered).not.toBeFocused()
 })
 
 test('Acceptance check 7: in the app, a minimum rent above the maximum disables Apply, with an error', async ({ app, server }) => {

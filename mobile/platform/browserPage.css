@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* It only stacks a tab that is not chosen under the one that is, where the keyboard would still reach it. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
