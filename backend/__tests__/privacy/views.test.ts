@@ -29,6 +29,9 @@ describe('a home\'s page', () => {
       addressFull: '47 Alder Road, Leeds',
       postcode: 'LS6 2QT',
     })
+    for (const party of [renter, owner]) {
+      expect((await read(party, '/conversations')).items[0].listing.title).toBe('Terrace at 47 Alder Rd, Headingley')
+    }
   })
 
   test('shows its owner just what a stranger gets, if they ask', async () => {

@@ -10,7 +10,7 @@ import type { StoredUser } from '@/models/User'
 import { readPeople } from '@/services/accounts/readPeople'
 import { personView } from '@/services/accounts/userViews'
 import { loadHomes, type Home } from '@/services/listings/homes'
-import { cardOrWithheldView, contactView, ownerView, type Ties } from '@/services/privacy/views'
+import { contactCardView, contactView, ownerView, type Ties } from '@/services/privacy/views'
 import { blockedAmong } from '@/services/safety/blocks'
 import { savedAmong } from '@/services/shortlist/shortlist'
 import { seatAt, takeSeat, type Seat } from './seats'
@@ -87,5 +87,5 @@ export const listConversations = async (user: StoredUser, query: InboxQuery): Pr
     .sort((a, b) => b.at.getTime() - a.at.getTime() || String(b._id).localeCompare(String(a._id)))
   const { items, nextCursor } = toPage(rows, 'at', query.limit)
   const described = await describe(user, items.map(({ seat }) => seat))
-  return { items: described.map(({ view, home, ties }) => ({ ...view, listing: cardOrWithheldView(home, ties) })), nextCursor }
+  return { items: described.map(({ view, home, ties }) => ({ ...view, listing: contactCardView(home, ties) })), nextCursor }
 }

@@ -71,6 +71,10 @@ export const cardView = (home: Home, ties: Ties = {}): CardView =>
 export const cardOrWithheldView = (home: Home, ties: Ties = {}): CardView | Withheld =>
   isWithheld(home) ? withheldView(home, ties) : cardView(home, ties)
 
+/** A card for either side of a conversation about the home. They may read its title as it was written. */
+export const contactCardView = (home: Home, ties: Ties): CardView | Withheld =>
+  isWithheld(home) ? withheldView(home, ties) : { ...cardView(home, ties), title: home.listing.title }
+
 /** A home for anyone: masked text, and no address. */
 export const publicView = (home: Home, ties: Ties = {}): ListingView | Withheld =>
   isWithheld(home) ? withheldView(home, ties) : fullView(home, 'public', ties)
