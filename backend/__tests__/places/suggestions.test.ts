@@ -166,7 +166,7 @@ describe('names', () => {
     expect(await labels(q)).toEqual([])
   })
 
-  test.each(['searches.tsv', 'renters.tsv'])('the first suggestion is right for at least 97%% of %s, and abroad and nonsense give nothing', (table) => {
+  test.each(['searches.tsv', 'renters.tsv', 'blind.tsv'])('the first suggestion is right for at least 97%% of %s, and abroad and nonsense give nothing', (table) => {
     const scored = scoreSearches(readCases(fileURLToPath(new URL(table, import.meta.url))), suggestPlaces, allPlaces())
     const misses = scored.filter(({ right }) => !right)
     expect(misses.filter(({ kind }) => kind === 'none').map(({ query }) => query)).toEqual([])
