@@ -62,6 +62,8 @@ const findNamesakes = (name: string): Span[] => readWords(name).flatMap((word, i
   return first ? [{ start: first.start, end: word.end, kind: 'address' }] : []
 })
 
-/** A person's or a firm's name, less whatever has the shape of an address and whatever gives away this home. */
-export const maskName = (name: string, home?: Partial<HomeAddress>): string =>
-  hideSpans(name, mergeSpans(name, [...maskerFor(home).spans(name), ...findNamesakes(name), .../\d/.test(name) ? findAnyAddress(name, false) : []]))
+/** Whatever in a person's or a firm's name has the shape of an address, or gives away this home. */
+export const findInName = (name: string, home?: Partial<HomeAddress>): Span[] =>
+  mergeSpans(name, [...maskerFor(home).spans(name), ...findNamesakes(name), .../\d/.test(name) ? findAnyAddress(name, false) : []])
+
+export const maskName = (name: string, home?: Partial<HomeAddress>): string => hideSpans(name, findInName(name, home))

@@ -14,7 +14,7 @@ import type { Listing } from '@latchkey/contract/schemas/listingViews'
 import { ConfirmDialog } from '@latchkey/web-ui/ConfirmDialog'
 import { ActionBar } from './ActionBar'
 import { ClashDialog } from './ClashDialog'
-import { Choice, Entry } from './fields'
+import { Choice, PublicEntry } from './fields'
 import { HomeSection } from './HomeSection'
 import { MaterialSection } from './MaterialSection'
 import { MoneySection } from './MoneySection'
@@ -34,7 +34,7 @@ const AboutYou = (): ReactElement => {
   return (
     <Section title={formWords('you')}>
       <Row>
-        {!named && <Entry name="displayName" label={formWords('name')} hint={formWords('nameHint')} autoComplete="name" />}
+        {!named && <PublicEntry name="displayName" label={formWords('name')} hint={formWords('nameHint')} autoComplete="name" />}
         <Choice name="advertiser" label={formWords('advertiser')} choices={ADVERTISERS} labelOf={advertiserLabel} />
       </Row>
     </Section>

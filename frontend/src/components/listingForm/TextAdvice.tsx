@@ -5,7 +5,9 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react'
 import { usePostcodeLocation } from '@latchkey/client/listings/location'
 import { findExclusions } from '@latchkey/client/listings/wording'
 import { formWords } from '@latchkey/client/listings/words'
-import { createMasker } from '@latchkey/masking/masker'
+import { findInName } from '@latchkey/masking/anyAddress'
+import { createMasker, type HomeAddress } from '@latchkey/masking/masker'
+import type { Span } from '@latchkey/masking/spans'
 import { COLOURS } from '@latchkey/web-ui/theme'
 import { useTyped, type FieldName } from './useTyped'
 
@@ -24,12 +26,14 @@ const Excerpt = ({ before, masked, after }: ExcerptProps): ReactElement => (
   </li>
 )
 
+const findMasked = (field: FieldName, text: string, home: HomeAddress): Span[] => field === 'displayName' ? findInName(text, home) : createMasker(home).spans(text)
+
 /** What will be masked in a field, and any wording in it that turns people away, as it is typed. */
 export const TextAdvice = ({ name }: { name: FieldName }): ReactElement => {
   const text = useDeferredValue([useTyped(name)].flat().join('\n'))
   const [addressFull, postcode] = [useTyped('addressFull'), useTyped('postcode')]
   const approxArea = usePostcodeLocation(postcode, useTyped('pin')).data?.approxArea
-  const spans = useMemo(() => text ? createMasker({ addressFull, postcode, approxArea }).spans(text) : [], [text, addressFull, postcode, approxArea])
+  const spans = useMemo(() => text ? findMasked(name, text, { addressFull, postcode, approxArea }) : [], [name, text, addressFull, postcode, approxArea])
   const exclusions = useMemo(() => findExclusions(text), [text])
   return (
     <Box aria-live="polite" sx={{ '& > *': { mt: 1 } }}>

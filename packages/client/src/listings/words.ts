@@ -71,7 +71,7 @@ export const formWords = defineWords({
   retryUpload: 'Try %{name} again',
   cancelUpload: 'Remove %{name}',
   stillUploading: 'Wait for your photos to finish uploading.',
-  failedUploads: 'Some photos did not upload. Try them again, or remove them.',
+  failedUploads: 'Some photos did not upload. Each says why. Add them again, or remove them.',
 
   material: 'What renters must be told',
   materialNote: 'Anything that you leave empty is shown as “Not provided”.',
