@@ -1,12 +1,13 @@
 import { createMasker } from '../src/masker'
 import { MARKER } from '../src/spans'
+import blindCases from './cases/blindCases.json'
 import firstCases from './cases/firstCases.json'
 import { HARDER_CASES } from './cases/harderCases'
 import { LANDLORD_CASES } from './cases/landlordCases'
 import laterCases from './cases/laterCases.json'
 import { MORE_CASES } from './cases/moreCases'
 
-test.each([...firstCases, ...laterCases])('masks what it must, and no more: $text', (home) => {
+test.each([...firstCases, ...laterCases, ...blindCases])('masks what it must, and no more: $text', (home) => {
   const masked = createMasker(home).mask(home.text)
   expect(home.mustHide.filter((secret) => masked.includes(secret))).toEqual([])
   expect(home.mustKeep.filter((innocent) => !masked.includes(innocent))).toEqual([])

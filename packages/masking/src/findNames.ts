@@ -25,7 +25,9 @@ const readsAsName = (scene: Scene, { from, to }: Run, name: Name): boolean => {
   if (words.slice(pastInitial, to).some((word) => !wordAfter([word], 0) && word.text.length > 1 && word.gap !== '\n') || endsAnotherName(scene, from)) {
     return false
   }
-  if (NAMING.has(previous) || NAMING.has(earlier) || LOCATING.has(previous === 'the' ? earlier : previous)) {
+  // "old forge, Easingwold" is written as an address is.
+  const leadsToItsTown = previous === undefined && words[to]?.link === 'pause' && scene.places.has(words[to].text)
+  if (leadsToItsTown || NAMING.has(previous) || NAMING.has(earlier) || LOCATING.has(previous === 'the' ? earlier : previous)) {
     return true
   }
   if (next && COMPOUND_ENDS.has(next.text) && next.capital === words[to - 1]?.capital) {

@@ -80,7 +80,8 @@ const isRoute = (words: Word[], from: number, to: number): boolean => {
 const startOfLabel = (words: Word[], from: number): number => {
   const isLabel = (index: number, labels: typeof UNIT_WORDS): boolean => labels.has(words[index - 1]?.text) && /^[ .:#-]{0,3}$/.test(words[index]?.gap ?? '')
   const start = isLabel(from, NUMBER_WORDS) || (words[from - 1]?.text === 'n' && words[from]?.gap.trim() === '°') ? from - 1 : from
-  return isLabel(start, UNIT_WORDS) && (words[start]?.link !== 'stop' || words[start - 1]?.text.endsWith('pt')) ? start - 1 : start
+  const isFlatInitial = words[start]?.link === 'glued' && words[start - 1]?.text === 'f' && words[start - 1]?.link !== 'glued'
+  return isFlatInitial || (isLabel(start, UNIT_WORDS) && (words[start]?.link !== 'stop' || words[start - 1]?.text.endsWith('pt'))) ? start - 1 : start
 }
 
 /** As `startOfLabel`, but "1 bed flat 5 Station Road" keeps its "flat". */
@@ -118,7 +119,9 @@ const standsForHome = (words: Word[], sighting: NumberSighting): boolean => {
 const readsAsDoor = (words: Word[], sighting: NumberSighting, isWholeNumber: boolean): boolean => {
   const { from, to, text, value } = sighting
   const start = startOfLabel(words, from)
-  if (isAmount(words, sighting) || (!UNIT_WORDS.has(words[start]?.text) && isRoute(words, start, to))) {
+  // In "rhif 27 am 2 o'r gloch", the number is too large for an hour.
+  const isNoTime = start < from && value > LATEST_HOUR && wordAfter(words, to)?.text === 'am'
+  if ((isAmount(words, sighting) && !isNoTime) || (!UNIT_WORDS.has(words[start]?.text) && isRoute(words, start, to))) {
     return false
   }
   const next = wordAfter(words, to)
@@ -171,7 +174,7 @@ export const findNumbers = (words: Word[], sightings: NumberSighting[], names: R
     const next = wordAfter(words, sighting.to)
     const isNumeral = sighting.text.length > 1 || words[sighting.from]?.digits === true || from < sighting.from
     const followsAnother = sightings[sightings.length - index - 2]?.to === sighting.from
-    const leads = namesAfter(words, sighting).some((at) => starts.has(at)) && (followsAnother || !startsInsideSomething(words, sighting.from))
+    const leads = namesAfter(words, sighting).some((at) => starts.has(at)) && (followsAnother || from < sighting.from || !startsInsideSomething(words, sighting.from))
     const trails = ends.has(from) && !isAmount(words, sighting) && (!next || AFTER_A_LABEL.has(next.text))
     if ((isNumeral && (leads || trails)) || readsAsDoor(words, sighting, numbers.includes(sighting.text))) {
       found.push({ from, to: sighting.to })

@@ -35,7 +35,8 @@ export const LEADING_TYPES = wordSet('ffordd heol stryd lon rhodfa')
 export const TRAILING_ADJECTIVES = wordSet('uchaf isaf ganol fawr mawr fach bach newydd')
 
 /** Each list's last form is blank where people also leave the word out. The last line is Welsh mutations. */
-const SYNONYMS = groups(`st/saint/ great/gt/grt little/lt upper/upr/up/ lower/lwr/lr/ north/n/nth south/s/sth east/e west/w mount/mt back/bk/
+const SYNONYMS = groups(`st/saint/ great/gt/grt little/lt upper/upr/up/ lower/lwr/lr/ higher/hr/ middle/mid/ nether/ easter/ wester/ mains/ of/ victoria/vic
+  north/n/nth south/s/sth east/e west/w mount/mt back/bk/
   northern/n/nth southern/s/sth eastern/e western/w and/n/ y/yr/ the/
   first/1st second/2nd third/3rd fourth/4th fifth/5th sixth/6th seventh/7th eighth/8th ninth/9th tenth/10th station/stn old/olde park/pk green/grn
   ty/dy/nhy/thy tyddyn/dyddyn bryn/fryn bwthyn/fwthyn cae/gae coed/goed maes/faes pen/ben plas/blas tan/dan bod/fod`)

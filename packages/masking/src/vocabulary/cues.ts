@@ -8,7 +8,7 @@ export const LOCATING = wordSet('on at along off down up in onto called named ad
 export const ENDS_OF_A_STREET = wordSet('end top bottom corner side middle part stretch')
 
 /** "Alder is a quiet street" */
-export const STREET_NOUNS = wordSet('street road avenue lane crescent sac')
+export const STREET_NOUNS = wordSet('street road avenue lane crescent parade sac')
 
 /** "known as Fairview" */
 export const NAMING = wordSet('called named name known welcome address sign signed signposted marked says')
