@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { picture, publishHome, sendPhoto } from '../backend/__tests__/support/publishing'
 import { DESKTOP, expect, PHONE, test } from './support/fixtures'
 import { inspect } from './support/inspect'
-import { completeSignIn, openTab, signInToApp, signInToSite, untilKeptOffline } from './support/signIn'
+import { reloadOffline, untilKeptOffline } from './support/offline'
+import { completeSignIn, openTab, signInToApp, signInToSite } from './support/signIn'
 
 const ADDRESS = '47 Quillfeather Road, Leeds, LS6 2QT'
 const GIVE_AWAYS = /quillfeather|LS6\W{0,3}2QT|53\.8213|1\.5786/i
@@ -112,7 +113,7 @@ for (const { name, viewport, root, signIn, openAccount } of INTERFACES) {
       await untilKeptOffline(page)
 
       await page.context().setOffline(true)
-      await page.reload()
+      await reloadOffline(page)
       await expect(shown(page, ADDRESS)).toBeVisible()
       await page.context().setOffline(false)
 

@@ -3,7 +3,8 @@ import { newEmail } from '../backend/__tests__/support/callers'
 import { homeFields, picture, publishHome } from '../backend/__tests__/support/publishing'
 import { DESKTOP, expect, PHONE, test } from './support/fixtures'
 import { inspect } from './support/inspect'
-import { signInToApp, signInToSite, untilKeptOffline } from './support/signIn'
+import { reloadOffline, untilKeptOffline } from './support/offline'
+import { signInToApp, signInToSite } from './support/signIn'
 
 const QUESTIONS = [
   { text: 'What do you do for a living?', kind: 'text', options: [], required: true },
@@ -122,7 +123,7 @@ for (const { name, where, root, viewport, signIn, row } of INTERFACES) {
     await write(page, 'Written in a tunnel')
     await write(page, 'And another')
     await input(page).fill('Half a thou')
-    await page.reload()
+    await reloadOffline(page)
     await expect(bubble(page, 'Written in a tunnel')).toContainText('Sending')
     await expect(input(page)).toHaveValue('Half a thou')
     await expect(page.getByText('47 Alder Road, Leeds, LS6 2QT')).toBeVisible()

@@ -1,8 +1,9 @@
 import { publishHome } from '../backend/__tests__/support/publishing'
 import { expect, PHONE, test } from './support/fixtures'
 import { inspect } from './support/inspect'
+import { reloadOffline, untilKeptOffline } from './support/offline'
 import { searchInApp } from './support/search'
-import { completeSignIn, openTab, signInToApp, signInToSite, untilKeptOffline } from './support/signIn'
+import { completeSignIn, openTab, signInToApp, signInToSite } from './support/signIn'
 
 const hearts = (page, name) => page.getByRole('button', { name }).filter({ visible: true })
 const savedIds = async (user) => (await user.get('/shortlist')).body.items.map((home) => home.id)
@@ -86,7 +87,7 @@ for (const [name, root, signIn] of [['app', '/app', signInToApp], ['site', '', s
 
     await page.context().setOffline(true)
     await hearts(page, 'Remove from shortlist').first().click()
-    await page.reload()
+    await reloadOffline(page)
     await expect(page.getByText(/^Offline\./).filter({ visible: true })).toBeVisible()
     await expect(page.getByText('Still to let')).toBeVisible()
     await expect(page.getByText('Gone already')).toHaveCount(0)

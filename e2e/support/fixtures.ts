@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { test as base, expect } from '@playwright/test'
 import { callerAt, signInAt } from '../../backend/__tests__/support/callers'
 import { readOutbox } from '../../backend/__tests__/support/outbox'
+import { ignoreOnlineWhileLeaving } from './offline'
 
 export const PHONE = { width: 360, height: 740 }
 export const DESKTOP = { width: 1280, height: 860 }
@@ -30,6 +31,7 @@ export const test = base.extend({
     await use(async (viewport, { baseURL = server.url, ...options } = {}) => {
       const context = await browser.newContext({ baseURL, viewport, extraHTTPHeaders: { 'X-Stand-In': server.tag }, ...options })
       contexts.push(context)
+      await context.addInitScript(ignoreOnlineWhileLeaving)
       context.on('weberror', (thrown) => faults.push(`Uncaught: ${thrown.error().stack}`))
       context.on('console', (line) => line.text().includes('Content Security Policy') && faults.push(line.text()))
       context.on('request', (request) => /^https?:/.test(request.url()) && !request.url().startsWith(baseURL) && faults.push(`Another host: ${request.url()}`))

@@ -28,6 +28,3 @@ export const signInToSite = async (page, server, email?) => {
 
 /** Goes to one of the app's tabs. */
 export const openTab = (page, name) => page.getByRole('tab', { name }).click()
-
-/** Waits until a page would load again with no connection. Its device needs `serviceWorkers: 'allow'`. */
-export const untilKeptOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated')
