@@ -1,12 +1,10 @@
-import { MATERIAL_FIELDS, type Furnishing, type MaterialField, type PropertyType } from '@latchkey/contract/choices'
+import type { Furnishing, PropertyType } from '@latchkey/contract/choices'
 import { formatBeds, formatDate, formatMoney } from '@latchkey/contract/lang/format'
 import { advertiserLabel, furnishingLabel, materialLabel, nationLabel, propertyTypeLabel } from '@latchkey/contract/lang/labels'
 import type { TypedQuestion } from './form'
-import type { Part, Parts } from './merge'
+import { isMaterial, type Part, type Parts } from './merge'
 import { parseMoney } from './money'
 import { clashWords, formWords } from './words'
-
-const isMaterial = (part: Part): part is MaterialField => MATERIAL_FIELDS.some((field) => field === part)
 
 const LABELS = { displayName: 'name', addressFull: 'address', place: 'postcode', rentPcm: 'rent', landlordRegistration: 'registration' } as const
 const hasOtherLabel = (part: Part): part is keyof typeof LABELS => part in LABELS

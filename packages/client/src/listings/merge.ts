@@ -1,5 +1,5 @@
 // Brings what was saved elsewhere into a form, without losing either side's changes.
-import { MATERIAL_FIELDS } from '@latchkey/contract/choices'
+import { MATERIAL_FIELDS, type MaterialField } from '@latchkey/contract/choices'
 import { roundPoint } from '@latchkey/contract/rules/geometry'
 import type { TypedListing } from './form'
 import { barePostcode } from './location'
@@ -25,12 +25,13 @@ export type Choices = Partial<Record<Part, Side>>
 /** A part that both sides changed, and the form as each choice would leave it. The first is the suggested one. */
 export interface Clash { part: Part, options: { side: Side, parts: Parts }[] }
 
+export const isMaterial = (part: string): part is MaterialField => MATERIAL_FIELDS.some((field) => field === part)
+
 const toParts = ({ postcode, pin, nation, material, ...rest }: TypedListing): Parts => ({ ...rest, ...material, place: { postcode, pin, nation } })
 
 const fromParts = ({ place, ...rest }: Parts): TypedListing => {
   const entries = Object.entries(rest)
-  const isMaterial = ([part]: [string, unknown]): boolean => MATERIAL_FIELDS.some((field) => field === part)
-  return { ...Object.fromEntries(entries.filter((entry) => !isMaterial(entry))), ...place, material: Object.fromEntries(entries.filter(isMaterial)) } as TypedListing
+  return { ...Object.fromEntries(entries.filter(([part]) => !isMaterial(part))), ...place, material: Object.fromEntries(entries.filter(([part]) => isMaterial(part))) } as TypedListing
 }
 
 const itemKey = (item: Item): string => typeof item === 'string'
