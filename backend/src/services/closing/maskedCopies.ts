@@ -1,6 +1,7 @@
 // Masking a bare street or house name takes the address, which closing erases. So a message that holds one gets a masked copy first.
 import type { Types } from 'mongoose'
 import type { HomeAddress } from '@latchkey/masking/masker'
+import { groupBy } from '@/lists'
 import { Conversation } from '@/models/Conversation'
 import { Listing } from '@/models/Listing'
 import { Message, type StoredMessage } from '@/models/Message'
@@ -30,13 +31,7 @@ const copyThread = (thread: Written[], home: HomeAddress | undefined): Copy[] =>
 const copyMessages = async (homes: Map<string, HomeAddress | undefined>): Promise<void> => {
   const inOrder = Message.find({ conversationId: { $in: [...homes.keys()] } }, { conversationId: 1, body: 1, answers: 1 }).sort({ conversationId: 1, sentAt: 1 })
   for await (const messages of inBatches(inOrder.lean())) {
-    const threads = new Map<string, Written[]>()
-    for (const message of messages) {
-      const id = String(message.conversationId)
-      const thread = threads.get(id) ?? []
-      threads.set(id, thread)
-      thread.push(message)
-    }
+    const threads = groupBy(messages, ({ conversationId }) => String(conversationId))
     await Message.bulkWrite([...threads].flatMap(([id, thread]) => copyThread(thread, homes.get(id))))
   }
 }

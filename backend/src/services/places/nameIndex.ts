@@ -1,4 +1,4 @@
-import { firstNotBefore } from './lists'
+import { firstNotBefore } from '@/lists'
 import { keysOf, shortNamesOf, soundAlikes, turnedNamesOf, wordsOf } from './spelling'
 import { buildTypoIndex, type TypoIndex } from './typoIndex'
 

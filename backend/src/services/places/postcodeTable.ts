@@ -1,7 +1,7 @@
 // Millions of postcodes as sorted columns of numbers, 13 bytes each, which load without being parsed.
 import { NATIONS, type Nation } from '@latchkey/contract/choices'
 import type { Point } from '@latchkey/contract/rules/geometry'
-import { firstNotBefore } from './lists'
+import { firstNotBefore } from '@/lists'
 
 export interface PostcodeTable { keys: Uint32Array, lats: Float32Array, lngs: Float32Array, flags: Uint8Array }
 

@@ -1,8 +1,8 @@
 // Chooses the places that homes can be said to be in.
 import { milesBetween } from '@latchkey/contract/rules/geometry'
+import { groupBy } from '@/lists'
 import { isTown, type NamedPlace } from '../format'
 import { milesAcrossHalf } from '../ground'
-import { groupBy } from '../lists'
 import { isCampus } from '../spelling'
 import { whereabouts } from './labels'
 import type { Draft } from './settlements'

@@ -2,8 +2,8 @@
 // faster the larger it is, until it meets open country or a neighbour.
 import FlatQueue from 'flatqueue'
 import type { Bounds, Point } from '@latchkey/contract/rules/geometry'
+import { fileUnder } from '@/lists'
 import { centreOf, UK_BOUNDS } from '../ground'
-import { fileUnder } from '../lists'
 import { forEachPoint, type PostcodeTable } from '../postcodeTable'
 
 export interface Seed extends Point { population: number }

@@ -1,9 +1,9 @@
 import inPolygon from 'point-in-polygon-hao'
 import type { Nation } from '@latchkey/contract/choices'
 import { milesBetween, withinBounds, type Bounds, type Point } from '@latchkey/contract/rules/geometry'
+import { cheapest, groupBy } from '@/lists'
 import type { Council } from '../format'
 import { enclose, milesOutside } from '../ground'
-import { cheapest, groupBy } from '../lists'
 import { usualKeyOf } from '../spelling'
 
 export interface Outline extends Council { corners: Point[], bounds: Bounds }

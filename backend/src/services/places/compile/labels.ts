@@ -1,7 +1,7 @@
 import { nationLabel } from '@latchkey/contract/lang/labels'
 import { milesBetween, withinBounds } from '@latchkey/contract/rules/geometry'
 import type { Place } from '@latchkey/contract/schemas/places'
-import { cheapest, groupBy } from '../lists'
+import { cheapest, groupBy } from '@/lists'
 import { isCampus, usualKeyOf } from '../spelling'
 import type { Draft } from './settlements'
 

@@ -1,6 +1,6 @@
 import { milesBetween, withinBounds } from '@latchkey/contract/rules/geometry'
+import { cheapest, fileUnder } from '@/lists'
 import type { Layer, SourcePlace } from '../format'
-import { cheapest, fileUnder } from '../lists'
 import { namedPlaceId } from '../placeIds'
 import { shortNamesOf, tidyName, usualKeyOf } from '../spelling'
 import { withoutMisspellings } from './misspellings'

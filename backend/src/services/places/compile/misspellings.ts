@@ -1,7 +1,7 @@
 // The bundled neighbourhoods include other places' names, misspelt. Official, counted and familiar places are never doubted.
 import { milesBetween } from '@latchkey/contract/rules/geometry'
+import { groupBy } from '@/lists'
 import type { SourcePlace } from '../format'
-import { groupBy } from '../lists'
 import { usualKeyOf } from '../spelling'
 import { withinEdits } from '../typoIndex'
 

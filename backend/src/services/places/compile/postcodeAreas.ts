@@ -1,8 +1,8 @@
 import { widenBounds, type Point } from '@latchkey/contract/rules/geometry'
 import type { Place } from '@latchkey/contract/schemas/places'
+import { fileUnder } from '@/lists'
 import type { Gazetteer, RoughDistrict } from '../format'
 import { centreOf, enclose, reaching, tidyPoint } from '../ground'
-import { fileUnder } from '../lists'
 import { postcodeId } from '../placeIds'
 import { isRetired, pointAt, postcodeAt, SECTOR_KEYS, type PostcodeTable } from '../postcodeTable'
 

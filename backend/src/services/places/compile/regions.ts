@@ -1,7 +1,7 @@
 import { NATIONS, type PlaceKind } from '@latchkey/contract/choices'
 import { nationLabel } from '@latchkey/contract/lang/labels'
+import { fileUnder, groupBy } from '@/lists'
 import { centreOf, enclose, milesOutside } from '../ground'
-import { fileUnder, groupBy } from '../lists'
 import { namedPlaceId } from '../placeIds'
 import type { CommonKnowledge } from '../sources/extracts'
 import { usualKeyOf } from '../spelling'

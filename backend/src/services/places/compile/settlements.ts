@@ -1,9 +1,9 @@
 // Works out what the sources leave unsaid of each place: what it is part of, how far it reaches and how likely it is to be meant.
 import type { PlaceKind } from '@latchkey/contract/choices'
 import { milesBetween, type Bounds, type Point } from '@latchkey/contract/rules/geometry'
+import { cheapest, groupBy } from '@/lists'
 import { isTown } from '../format'
 import { reaching } from '../ground'
-import { cheapest, groupBy } from '../lists'
 import type { PostcodeTable } from '../postcodeTable'
 import { isCampus, usualKeyOf } from '../spelling'
 import { countPostcodes, nearestBuiltUp, postcodesAround, spreadSettlements } from './builtUpAreas'

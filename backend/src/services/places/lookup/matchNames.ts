@@ -1,5 +1,5 @@
+import { firstNotBefore } from '@/lists'
 import { isTown, type Gazetteer, type NamedPlace } from '../format'
-import { firstNotBefore } from '../lists'
 import { keysStarting, LONG_NAME_LETTERS, NAME_COST, UNFINISHED_TYPO_LETTERS, WELL_KNOWN } from '../nameIndex'
 import { rowsNear, withinEdits } from '../typoIndex'
 import { SLIP, startsWithinSlip, tellingLetters, withinSlips } from './slips'

@@ -1,9 +1,9 @@
 // Finds places by where they are.
 import KDBush from 'kdbush'
 import { boundsAround, milesBetween, withinBounds, type Point } from '@latchkey/contract/rules/geometry'
+import { cheapest } from '@/lists'
 import type { Gazetteer, NamedPlace } from '../format'
 import { milesOutside } from '../ground'
-import { cheapest } from '../lists'
 import { keyOf } from '../spelling'
 import { matchWhole } from './matchNames'
 

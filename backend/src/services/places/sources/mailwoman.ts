@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import type { Nation } from '@latchkey/contract/choices'
 import { withinBounds, type Point } from '@latchkey/contract/rules/geometry'
+import { groupBy } from '@/lists'
 import type { Layer, SourcePlace } from '../format'
 import { enclose, UK_BOUNDS } from '../ground'
-import { groupBy } from '../lists'
 import { buildTable, type PostcodeTable } from '../postcodeTable'
 
 const TYPE = { region: 1, district: 2, locality: 3, parish: 4, borough: 5, neighbourhood: 6 }
